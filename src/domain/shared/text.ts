@@ -1,0 +1,16 @@
+/** "1 day", "2 days". Pass `plural` for a noun that does not just add an s. */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function capitalizeFirst(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function equalsIgnoringCase(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
