@@ -1,0 +1,32 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Logbook } from '@/domain/logbook/logbook';
+import type { ReminderStatus } from '@/domain/schedule/reminder';
+import {
+  toLocalDate,
+  type Instant,
+  type LocalDate,
+} from '@/domain/time/local-date';
+
+export type AppState = Readonly<{
+  /** A read-only copy of the database. Only the logbook writer replaces it. */
+  logbook: Logbook;
+  /** Advances each minute, on each write and on each return to the foreground. */
+  now: Instant;
+  today: LocalDate;
+  reminderStatus: ReminderStatus;
+}>;
+
+export type AppStore = StoreApi<AppState>;
+
+export function toTimeState(now: Instant): Pick<AppState, 'now' | 'today'> {
+  return { now, today: toLocalDate(now) };
+}
+
+export function createAppStore(logbook: Logbook, now: Instant): AppStore {
+  return createStore<AppState>(() => ({
+    logbook,
+    ...toTimeState(now),
+    reminderStatus: 'granted',
+  }));
+}
