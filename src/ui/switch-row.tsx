@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { ListRow, type ListRowProps } from './list-row';
+import { radii } from './theme';
+import { createThemedStyles } from './use-theme';
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
+
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'detail' | 'icon'> &
+  Readonly<{ isOn: boolean; onChange: (isOn: boolean) => void }>;
+
+/** The whole row is the switch. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
+    ],
+  }));
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <Animated.View style={[styles.thumb, thumbPosition]} />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+  trackOn: { backgroundColor: colors.brand },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+}));
