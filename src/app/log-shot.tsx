@@ -1,0 +1,5 @@
+import { ShotFormScreen } from '@/components/shots/shot-form-screen';
+
+export default function ShotFormRoute() {
+  return <ShotFormScreen />;
+}

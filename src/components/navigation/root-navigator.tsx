@@ -1,0 +1,58 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+
+import { useIsSetUp } from '@/state/views/logbook-views';
+import { useColors } from '@/ui/use-theme';
+
+import { useIsReducedMotion } from './use-is-reduced-motion';
+import { useReminderTaps } from './use-reminder-taps';
+
+/**
+ * Sheets slide up inside the stack instead of using a native modal, which iOS
+ * would draw above the toast, the dialogs and the app lock.
+ */
+const SHEET_ROUTES = ['log-shot'];
+
+const PAGE_ROUTES: readonly string[] = [];
+
+export function RootNavigator() {
+  const colors = useColors();
+  const isSetUp = useIsSetUp();
+  const isReducedMotion = useIsReducedMotion();
+  useReminderTaps();
+
+  return (
+    <ThemeProvider
+      value={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: colors.ground },
+      }}
+    >
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isReducedMotion ? 'none' : 'default',
+        }}
+      >
+        <Stack.Protected guard={isSetUp}>
+          <Stack.Screen name="(tabs)" />
+          {SHEET_ROUTES.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              options={{
+                animation: isReducedMotion ? 'none' : 'slide_from_bottom',
+                animationDuration: 250,
+              }}
+            />
+          ))}
+          {PAGE_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!isSetUp}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { returnToHome } from '@/components/navigation/close-screen';
+import { useRequestNotifications } from '@/components/schedule/use-request-notifications';
+import { useDateFormatter } from '@/components/shared/use-services';
+import { useSingleFlight } from '@/components/shared/use-single-flight';
+import { WEEKDAY_NAMES } from '@/domain/time/weekday';
+import { useSetting } from '@/state/views/logbook-views';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+/** The end of onboarding: gives the reason for the notification permission, then asks for it. */
+export function ReminderStep() {
+  const formatter = useDateFormatter();
+  const weekday = WEEKDAY_NAMES[useSetting('shotWeekday')];
+  const time = formatter.formatTime(useSetting('shotTime'));
+  const requestNotifications = useRequestNotifications();
+
+  const enableReminder = useSingleFlight(async () => {
+    await requestNotifications();
+    returnToHome();
+  });
+
+  return (
+    <Screen
+      title="You are set up"
+      footer={
+        <>
+          <Button label="Turn on the reminder" onPress={enableReminder} />
+          <Button label="Not now" variant="plain" onPress={returnToHome} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="bell"
+        title="One reminder a week"
+        message={`To remind you on ${weekday}s at ${time}, Sennight needs permission to show notifications. The reminder is set on this phone, and names no medicine or dose.`}
+      />
+    </Screen>
+  );
+}

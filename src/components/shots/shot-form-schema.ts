@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+
+import { doseTextSchema } from '@/domain/dose/dose-rules';
+import type { Shot } from '@/domain/logbook/logbook';
+import { medNameSchema, noteSchema } from '@/domain/logbook/text-rules';
+import type { Clock } from '@/domain/ports/device';
+import { SITE_IDS } from '@/domain/sites/sites';
+import type { EntryTime } from '@/domain/time/entry-time';
+import { createEntryTimeSchema } from '@/domain/time/time-rules';
+
+export function getShotTime({
+  takenAt,
+  utcOffsetMinutes,
+  localDate,
+}: Shot): EntryTime {
+  return { instant: takenAt, utcOffsetMinutes, localDate };
+}
+
+export function createShotFormSchema(
+  clock: Clock,
+  editedShot: Shot | undefined,
+) {
+  const isSiteOptional = editedShot?.siteId === null;
+  return v.object({
+    medName: medNameSchema,
+    doseMcg: doseTextSchema,
+    time: createEntryTimeSchema(clock, editedShot && getShotTime(editedShot)),
+    siteId: v.pipe(
+      v.nullable(v.picklist(SITE_IDS)),
+      v.check(
+        (siteId) => siteId !== null || isSiteOptional,
+        'Choose the site on the body map.',
+      ),
+    ),
+    note: noteSchema,
+  });
+}
+
+type ShotFormSchema = ReturnType<typeof createShotFormSchema>;
+export type ShotFormInput = v.InferInput<ShotFormSchema>;
+export type ShotFormOutput = v.InferOutput<ShotFormSchema>;
