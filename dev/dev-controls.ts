@@ -81,13 +81,11 @@ export function createDevControls(runtime: Runtime, standIns: StandIns) {
 
     reminders: () =>
       readWhenIdle(() =>
-        push
-          .listPending()
-          .map(({ at, title, body }) => ({
-            at: new Date(at).toISOString(),
-            title,
-            body,
-          })),
+        push.listPending().map(({ at, title, body }) => ({
+          at: new Date(at).toISOString(),
+          title,
+          body,
+        })),
       ),
     printed: () =>
       readWhenIdle(() => files.state.getState().printJob?.html ?? null),

@@ -32,10 +32,7 @@ export function createFakeHealthStore(createState: StateFactory) {
     name: 'Apple Health',
     requestAccess: async () => state.getState().access,
     checkAccess: async () => state.getState().access,
-    readWeights: async (from, to) =>
-      readState('weights').samples.filter(
-        ({ measuredAt }) => measuredAt >= from && measuredAt <= to,
-      ),
+    readWeights: async () => readState('weights').samples,
     readDailySteps: async ({ from, to }) =>
       readState('steps').stepDays.filter(
         ({ localDate }) => localDate >= from && localDate <= to,

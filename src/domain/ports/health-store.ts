@@ -18,11 +18,8 @@ export interface HealthStore {
   requestAccess(): Promise<HealthAccess>;
   /** Call before each sync. Shows no prompt once the user has answered. */
   checkAccess(): Promise<HealthAccess>;
-  /** Every sample from `from` to `to`, across all pages, in any order. */
-  readWeights(
-    from: Instant,
-    to: Instant,
-  ): Promise<readonly HealthWeightSample[]>;
+  /** Every sample up to `until`, across all pages, in any order. */
+  readWeights(until: Instant): Promise<readonly HealthWeightSample[]>;
   /** The store's own deduplicated daily totals. Days without steps are left out. */
   readDailySteps(range: DateRange): Promise<readonly StepDay[]>;
 }

@@ -9,7 +9,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Haptics, Lifecycle, Locale, Random } from '@/domain/ports/device';
-import { expoSqlDriver } from '@/infrastructure/database/expo-sql-driver';
+import type { SqlDriver } from '@/infrastructure/database/sql-driver';
 import { createSqliteStorage } from '@/infrastructure/database/sqlite-storage';
 
 function readLocale(): Locale {
@@ -44,12 +44,12 @@ const haptics: Haptics = {
 };
 
 /** The services whose libraries run on every platform. */
-export function createPortableServices() {
+export function createPortableServices(sqlDriver: SqlDriver) {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     locale: readLocale(),
     clock: { now: () => Date.now() },
-    storage: createSqliteStorage(expoSqlDriver),
+    storage: createSqliteStorage(sqlDriver),
     random,
     lifecycle,
     haptics,

@@ -1,7 +1,9 @@
+import { registerRootComponent } from 'expo';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AppServices } from '@/components/shared/use-services';
+import { expoSqlDriver } from '@/infrastructure/database/expo-sql-driver';
 import { createPortableServices } from '@/infrastructure/device/portable-services';
 import { App } from '@/shell/app';
 import type { Runtime } from '@/state/runtime';
@@ -20,12 +22,12 @@ const MIN_WIDTH_FOR_PANEL = 1050;
 
 const standIns = createStandIns(createBrowserState, browserDocumentHost);
 const services: AppServices = {
-  ...createPortableServices(),
+  ...createPortableServices(expoSqlDriver),
   ...standIns,
   DateTimePicker: BrowserDateTimePicker,
 };
 
-export function BrowserApp() {
+function BrowserApp() {
   const hasPanel = useWindowDimensions().width >= MIN_WIDTH_FOR_PANEL;
   const [controls, setControls] = useState<DevControls | null>(null);
 
@@ -64,3 +66,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
 });
+
+registerRootComponent(BrowserApp);
