@@ -49,3 +49,14 @@ export function formatEffects(effects: readonly SideEffect[]): string {
     )
     .join(', ');
 }
+
+/** One effect per type, in first-seen order, with its highest severity. */
+export function mergeEffects(effects: readonly SideEffect[]): SideEffect[] {
+  const effectByKey = new Map<string, SideEffect>();
+  for (const effect of effects) {
+    const key = getEffectKey(effect.type);
+    if (effect.severity > (effectByKey.get(key)?.severity ?? 0))
+      effectByKey.set(key, effect);
+  }
+  return [...effectByKey.values()];
+}

@@ -13,9 +13,7 @@ export type TelemetryEvent =
         | 'widget'
         | 'billing'
         | 'health'
-        | 'report'
-        | 'export'
-        | 'import'
+        | 'cleanup'
         | 'render';
     }>;
 

@@ -49,6 +49,14 @@ export function findDueSlot(
   return findSlotAfter(Math.max(coveredUntil, dueAfter), settings);
 }
 
+/** Whether a slot that is still ahead has been skipped. */
+export function isWeekSkipped(
+  { dueAfter }: ScheduleSettings,
+  now: Instant,
+): boolean {
+  return dueAfter !== null && toInstant(dueAfter) > now;
+}
+
 /** The time that this one reminder was moved to. A later shot ends the move. */
 export function findMovedTime({ settings, shots }: Schedule): Instant | null {
   const latestShotId = shots.at(-1)?.id ?? null;

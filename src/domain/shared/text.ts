@@ -14,3 +14,11 @@ export function capitalizeFirst(text: string): string {
 export function equalsIgnoringCase(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
+
+/** At most `maxLength` code points, ending in an ellipsis if `text` was cut. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = [...text];
+  return codePoints.length <= maxLength
+    ? text
+    : `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}

@@ -2,7 +2,12 @@ import type { Locale } from '@/domain/ports/device';
 import { formatCount } from '@/domain/shared/text';
 
 import { toRecordedDateTime } from './entry-time';
-import { countDaysBetween, type Instant, type LocalDate } from './local-date';
+import {
+  countDaysBetween,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+} from './local-date';
 import {
   splitDateTime,
   toLocalDateTime,
@@ -86,6 +91,11 @@ export function createDateFormatter(locale: Locale) {
   return {
     /** "7 Jan 2027" */
     formatDate,
+    /** "1 Jan 2027 – 7 Jan 2027" */
+    formatDateRange: ({ from, to }: DateRange) =>
+      from === to
+        ? formatDate(from)
+        : `${formatDate(from)} – ${formatDate(to)}`,
     /** "Thu 7 Jan" */
     formatShortDay,
     /** "Thursday 7 January" */

@@ -41,3 +41,11 @@ export function addLocalDays(
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return toEpochDay(to) - toEpochDay(from);
 }
+
+/** Whether `text` is a real calendar date from 1900 to 2199. */
+export function isLocalDate(text: string): boolean {
+  const epochDay = /^(19|20|21)\d\d-\d\d-\d\d$/.test(text)
+    ? toEpochDay(text)
+    : NaN;
+  return !Number.isNaN(epochDay) && fromEpochDay(epochDay) === text;
+}
