@@ -8,6 +8,10 @@ import {
   type LocalDate,
 } from '@/domain/time/local-date';
 
+/** The outcome of the last attempt to read the health store. */
+export type HealthStatus =
+  'idle' | 'synced' | 'empty' | 'denied' | 'unavailable' | 'failed';
+
 export type AppState = Readonly<{
   /** A read-only copy of the database. Only the logbook writer replaces it. */
   logbook: Logbook;
@@ -15,6 +19,7 @@ export type AppState = Readonly<{
   now: Instant;
   today: LocalDate;
   reminderStatus: ReminderStatus;
+  healthStatus: HealthStatus;
 }>;
 
 export type AppStore = StoreApi<AppState>;
@@ -28,5 +33,6 @@ export function createAppStore(logbook: Logbook, now: Instant): AppStore {
     logbook,
     ...toTimeState(now),
     reminderStatus: 'granted',
+    healthStatus: 'idle',
   }));
 }

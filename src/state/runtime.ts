@@ -1,12 +1,18 @@
 import type { Logbook } from '@/domain/logbook/logbook';
 import type { Services } from '@/domain/ports/services';
 import type { TelemetryEvent } from '@/domain/ports/telemetry';
+import { HOUR_MS } from '@/domain/time/local-date';
 
 import { createAppStore } from './app-store';
 import { createLogbookWriter } from './logbook-writer';
 import { startClockTicker } from './sync/clock-ticker';
 import { startDeviceSync } from './sync/device-sync';
+import { startEntitlementSync } from './sync/entitlement-sync';
+import { createHealthSync } from './sync/health-sync';
 import type { SyncContext } from './sync/sync-context';
+
+/** On Android the app that receives a shared file may read it well after the share sheet closes. */
+const TEMPORARY_FILE_LIFETIME_MS = HOUR_MS;
 
 export type Runtime = ReturnType<typeof startRuntime>;
 
@@ -23,10 +29,18 @@ export function startRuntime(services: Services, logbook: Logbook) {
   const context: SyncContext = { services, store, writer, trackEvent };
   const clockTicker = startClockTicker(context);
   const deviceSync = startDeviceSync(context);
+  const entitlementSync = startEntitlementSync(context);
+  const healthSync = createHealthSync(context);
 
   function handleForeground(): void {
     clockTicker.updateTime();
-    void deviceSync.requestRun();
+    for (const task of [deviceSync, entitlementSync, healthSync])
+      void task.requestRun();
+    services.files
+      .deleteTemporaryFiles(services.clock.now() - TEMPORARY_FILE_LIFETIME_MS)
+      .catch(() =>
+        trackEvent({ name: 'operation_failed', operation: 'cleanup' }),
+      );
   }
 
   const unsubscribeFromLifecycle = services.lifecycle.subscribe((state) => {
@@ -39,16 +53,27 @@ export function startRuntime(services: Services, logbook: Logbook) {
     ...context,
     handleForeground,
     syncDevice: deviceSync.requestRun,
+    healthSync,
+    entitlementSync,
+
+    /** The database goes last, so that after any failure the user can still try again from Settings. */
+    async deleteAllData(): Promise<void> {
+      await services.files.deleteTemporaryFiles(Infinity);
+      await services.push.dismissDelivered();
+      await writer.eraseLogbook();
+      store.setState({ healthStatus: 'idle' });
+      void entitlementSync.requestRun();
+    },
 
     async waitUntilIdle(): Promise<void> {
-      await writer.waitUntilIdle();
-      await deviceSync.waitUntilIdle();
+      for (const task of [entitlementSync, healthSync, writer, deviceSync])
+        await task.waitUntilIdle();
     },
 
     stop(): void {
       unsubscribeFromLifecycle();
-      clockTicker.stop();
-      deviceSync.stop();
+      for (const routine of [clockTicker, deviceSync, entitlementSync])
+        routine.stop();
     },
   };
 }

@@ -1,12 +1,12 @@
 import {
   findDueSlot,
   findMovedTime,
+  isWeekSkipped,
   type WeeklySlot,
 } from '@/domain/schedule/next-shot';
 import {
   joinDateTime,
   splitDateTime,
-  toInstant,
   toLocalDateTime,
   type LocalDateTime,
 } from '@/domain/time/wall-clock';
@@ -23,7 +23,7 @@ export function changeSchedule(slot: WeeklySlot): Action {
     const dueAfter =
       isSameWeekday &&
       settings.dueAfter !== null &&
-      toInstant(settings.dueAfter) > now
+      isWeekSkipped(settings, now)
         ? joinDateTime(splitDateTime(settings.dueAfter).date, slot.shotTime)
         : toLocalDateTime(now);
     return { settings: { ...slot, ...NOT_MOVED, dueAfter } };
@@ -44,13 +44,12 @@ export const skipWeek: Action = (logbook, { now }) => {
 };
 
 /** Takes back a skip of a future week, or a move. */
-export const resetNextShot: Action = ({ settings: { dueAfter } }, { now }) => ({
+export const resetNextShot: Action = ({ settings }, { now }) => ({
   settings: {
     ...NOT_MOVED,
-    dueAfter:
-      dueAfter !== null && toInstant(dueAfter) > now
-        ? toLocalDateTime(now)
-        : dueAfter,
+    dueAfter: isWeekSkipped(settings, now)
+      ? toLocalDateTime(now)
+      : settings.dueAfter,
   },
 });
 

@@ -12,7 +12,3 @@ export function saveShot(draft: ShotDraft): Action {
     return { shots: { put: [{ ...draft, createdAt }] } };
   };
 }
-
-export function deleteShot(id: string): Action {
-  return () => ({ shots: { remove: [id] } });
-}

@@ -1,10 +1,6 @@
 import { useMemo } from 'react';
 
-import {
-  isSetUp,
-  type Logbook,
-  type TableName,
-} from '@/domain/logbook/logbook';
+import { isSetUp, type TableName, type Tables } from '@/domain/logbook/logbook';
 import type { Settings } from '@/domain/logbook/settings';
 import { findNextShotAt } from '@/domain/schedule/next-shot';
 import {
@@ -30,7 +26,7 @@ export function useSetting<Field extends keyof Settings>(
 }
 
 /** Every row, oldest first, regardless of the free window. */
-export function useTable<Name extends TableName>(name: Name): Logbook[Name] {
+export function useTable<Name extends TableName>(name: Name): Tables[Name] {
   return useAppState((state) => state.logbook[name]);
 }
 
