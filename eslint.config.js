@@ -43,8 +43,21 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
-    rules: { 'import/no-unresolved': ['error', { ignore: ['^@(dev|test)/'] }] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/internal-regex': '^@(dev|test)?/',
+    },
+    rules: {
+      'import/no-unresolved': ['error', { ignore: ['^@(dev|test)/'] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],

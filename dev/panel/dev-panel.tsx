@@ -4,13 +4,14 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/local-date';
 import { toLocalDateTime } from '@/domain/time/wall-clock';
 
 import type { DevControls } from '../dev-controls';
-import { PRO_STATES, STORE_BEHAVIORS } from '../stand-ins/fake-billing';
 import {
   PanelButton,
   PanelOutput,
   PanelSection,
   StateSelect,
 } from './panel-controls';
+import { WidgetPreview } from './widget-preview';
+import { PRO_STATES, STORE_BEHAVIORS } from '../stand-ins/fake-billing';
 
 const CLOCK_STEPS = { '+1 h': HOUR_MS, '+1 d': DAY_MS, '+1 wk': 7 * DAY_MS };
 
@@ -152,6 +153,10 @@ export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
           <PanelOutput
             lines={lastOpenedUrl ? [`opened ${lastOpenedUrl}`] : []}
           />
+        </PanelSection>
+
+        <PanelSection title="Widget preview">
+          <WidgetPreview widget={standIns.widget} clock={clock} />
         </PanelSection>
 
         <PanelSection title="Telemetry events">

@@ -19,7 +19,7 @@ export function ChoiceRow({ isChecked, ...rowProps }: ChoiceRowProps) {
     <ListRow
       {...rowProps}
       aria-checked={isChecked}
-      trailing={
+      indicator={
         <Icon
           name={isChecked ? checked : unchecked}
           color={isChecked ? 'brand' : 'outline'}

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -7,15 +11,23 @@ import { radii, spacing } from './theme';
 import { Touchable } from './touchable';
 import { createThemedStyles } from './use-theme';
 
+/** From this font scale the decorative icon gives its room to the text. */
+const ICON_HIDING_FONT_SCALE = 1.6;
+
+/** The narrowest the text may get before `action` wraps under it. */
+const MIN_CONTENT_WIDTH = 170;
+
 export type ListRowProps = Pick<AccessibilityProps, 'role' | 'aria-checked'> &
   Readonly<{
     title: string;
     detail?: string;
     icon?: IconName;
-    /** A short label at the end of the row, such as "Pro". */
+    /** A short label in place of the chevron, such as "Pro". */
     tag?: string;
-    /** Replaces the chevron. It may be a control only when the row has no `onPress`. */
-    trailing?: ReactNode;
+    /** A state indicator in place of the chevron. */
+    indicator?: ReactNode;
+    /** A separate control at the end of the row. */
+    action?: ReactNode;
     onPress?: () => void;
   }>;
 
@@ -24,14 +36,16 @@ export function ListRow({
   detail,
   icon,
   tag,
-  trailing,
+  indicator,
+  action,
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
-      {icon && (
+      {icon && fontScale < ICON_HIDING_FONT_SCALE && (
         <View style={styles.iconTile}>
           <Icon name={icon} />
         </View>
@@ -49,30 +63,39 @@ export function ListRow({
           {tag}
         </Text>
       )}
+      {indicator}
+      {onPress && !tag && !indicator && !action && (
+        <Icon name="chevron-right" color="softText" />
+      )}
     </>
   );
 
-  if (!onPress) {
-    return (
-      <View style={[styles.row, styles.wrapping]}>
-        <View accessible style={styles.staticContent}>
-          {content}
-        </View>
-        {trailing}
-      </View>
-    );
-  }
-  return (
+  const row = onPress ? (
     <Touchable
-      label={tag ? `${title}, ${tag}` : title}
-      accessibilityValue={{ text: detail }}
+      label={title}
+      accessibilityValue={{ text: [detail, tag].filter(Boolean).join(', ') }}
       onPress={() => onPress()}
       style={styles.row}
       {...accessibilityProps}
     >
       {content}
-      {trailing ?? (!tag && <Icon name="chevron-right" color="softText" />)}
     </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+
+  if (!action) return row;
+  return (
+    <View style={styles.rowWithAction}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
+        {row}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
   );
 }
 
@@ -81,17 +104,21 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 60,
+    minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  staticContent: {
+  rowWithAction: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
-    flexGrow: 1,
-    flexBasis: 150,
+    justifyContent: 'flex-end',
+  },
+  content: { flexGrow: 1, flexShrink: 1 },
+  action: {
+    maxWidth: '100%',
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   iconTile: {
     width: 40,

@@ -1,7 +1,7 @@
+import Feather from '@expo/vector-icons/Feather';
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import Feather from '@expo/vector-icons/Feather';
 import { loadAsync } from 'expo-font';
 
 import { fontFamilies } from './theme';

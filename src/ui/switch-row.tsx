@@ -29,7 +29,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={
+      indicator={
         <View style={[styles.track, isOn && styles.trackOn]}>
           <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>

@@ -10,9 +10,30 @@ import { useReminderTaps } from './use-reminder-taps';
  * Sheets slide up inside the stack instead of using a native modal, which iOS
  * would draw above the toast, the dialogs and the app lock.
  */
-const SHEET_ROUTES = ['log-shot'];
+const SHEET_ROUTES = [
+  'log-shot',
+  'shots/[id]',
+  'check-in',
+  'weights/new',
+  'weights/[id]',
+  'regimens/new',
+  'regimens/[id]',
+  'shot-day',
+  'move-reminder',
+  'supplies/new',
+  'supplies/[id]',
+  'paywall',
+];
 
-const PAGE_ROUTES: readonly string[] = [];
+const PAGE_ROUTES = [
+  'regimens/index',
+  'schedule',
+  'sites',
+  'units',
+  'supplies/index',
+  'site-rotation',
+  'trends',
+];
 
 export function RootNavigator() {
   const colors = useColors();

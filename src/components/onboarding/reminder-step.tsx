@@ -1,18 +1,14 @@
 import { returnToHome } from '@/components/navigation/close-screen';
 import { useRequestNotifications } from '@/components/schedule/use-request-notifications';
-import { useDateFormatter } from '@/components/shared/use-services';
+import { useWeeklySlotText } from '@/components/schedule/use-weekly-slot-text';
 import { useSingleFlight } from '@/components/shared/use-single-flight';
-import { WEEKDAY_NAMES } from '@/domain/time/weekday';
-import { useSetting } from '@/state/views/logbook-views';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
 /** The end of onboarding: gives the reason for the notification permission, then asks for it. */
 export function ReminderStep() {
-  const formatter = useDateFormatter();
-  const weekday = WEEKDAY_NAMES[useSetting('shotWeekday')];
-  const time = formatter.formatTime(useSetting('shotTime'));
+  const slotText = useWeeklySlotText();
   const requestNotifications = useRequestNotifications();
 
   const enableReminder = useSingleFlight(async () => {
@@ -33,7 +29,7 @@ export function ReminderStep() {
       <EmptyState
         icon="bell"
         title="One reminder a week"
-        message={`To remind you on ${weekday}s at ${time}, Sennight needs permission to show notifications. The reminder is set on this phone, and names no medicine or dose.`}
+        message={`To remind you on ${slotText}, Sennight needs permission to show notifications. The reminder is set on this phone, and names no medicine or dose.`}
       />
     </Screen>
   );

@@ -9,9 +9,10 @@ import { NoteField } from '@/components/shared/forms/note-field';
 import { useActions } from '@/components/shared/use-actions';
 import { useRowId } from '@/components/shared/use-row-id';
 import type { Shot } from '@/domain/logbook/logbook';
-import { deleteShot } from '@/state/actions/shot-actions';
+import { deleteEntry } from '@/state/actions/entry-actions';
 import { FieldRow } from '@/ui/field-row';
 
+import { PenChoice, usePenChoice } from './pen-choice';
 import { getShotTime, type ShotFormOutput } from './shot-form-schema';
 import { useSaveShot } from './use-save-shot';
 import { useShotForm } from './use-shot-form';
@@ -22,6 +23,7 @@ export function ShotFormScreen({ shot }: Readonly<{ shot?: Shot }>) {
   const form = useShotForm(shot);
   const { control } = form;
   const medName = useWatch({ control, name: 'medName' });
+  const penChoice = usePenChoice(control, shot);
   const saveDraft = useSaveShot(shot);
   const { saveWithUndo } = useActions();
 
@@ -34,7 +36,7 @@ export function ShotFormScreen({ shot }: Readonly<{ shot?: Shot }>) {
       takenAt: instant,
       ...zone,
       ...values,
-      penId: shot?.penId ?? null,
+      penId: penChoice.penId,
     });
   }
 
@@ -43,7 +45,7 @@ export function ShotFormScreen({ shot }: Readonly<{ shot?: Shot }>) {
       title={shot ? 'Edit shot' : 'Log shot'}
       form={form}
       onSave={handleSave}
-      onDelete={shot && (() => saveWithUndo(deleteShot(id), 'Shot deleted'))}
+      onDelete={shot && (() => saveWithUndo(deleteEntry(shot), 'Shot deleted'))}
     >
       <FieldRow>
         <DoseField
@@ -59,6 +61,7 @@ export function ShotFormScreen({ shot }: Readonly<{ shot?: Shot }>) {
       </FieldRow>
       <SitePicker control={control} name="siteId" />
       {shot && <MedicineField control={control} name="medName" />}
+      <PenChoice {...penChoice} />
       <NoteField control={control} name="note" />
     </FormScreen>
   );

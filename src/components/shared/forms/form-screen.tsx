@@ -28,7 +28,7 @@ type FormScreenProps<Input extends FieldValues, Output> = Readonly<{
   children: ReactNode;
 }>;
 
-function askToDiscard(): Promise<boolean> {
+export function askToDiscard(): Promise<boolean> {
   return askConfirmation({
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -1,0 +1,5 @@
+import { WeightScreen } from '@/components/weight/weight-screen';
+
+export default function WeightRoute() {
+  return <WeightScreen />;
+}

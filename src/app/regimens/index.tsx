@@ -1,0 +1,5 @@
+import { RegimenHistoryScreen } from '@/components/dose/regimen-history-screen';
+
+export default function RegimenHistoryRoute() {
+  return <RegimenHistoryScreen />;
+}

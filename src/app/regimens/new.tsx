@@ -1,0 +1,5 @@
+import { RegimenFormScreen } from '@/components/dose/regimen-form-screen';
+
+export default function RegimenFormRoute() {
+  return <RegimenFormScreen />;
+}

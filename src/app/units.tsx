@@ -1,0 +1,5 @@
+import { WeightSettingsScreen } from '@/components/settings/weight-settings-screen';
+
+export default function WeightSettingsRoute() {
+  return <WeightSettingsScreen />;
+}
