@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { askToDiscard } from '@/components/shared/forms/form-screen';
+import { askToDiscard } from '@/components/shared/forms/use-discard-guard';
 import { useServices } from '@/components/shared/use-services';
 import { sideEffectSchema } from '@/domain/check-in/effect-rules';
 import { MOODS } from '@/domain/check-in/side-effects';

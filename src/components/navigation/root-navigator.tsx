@@ -33,6 +33,7 @@ const PAGE_ROUTES = [
   'supplies/index',
   'site-rotation',
   'trends',
+  'report',
 ];
 
 export function RootNavigator() {

@@ -49,3 +49,11 @@ export function isLocalDate(text: string): boolean {
     : NaN;
   return !Number.isNaN(epochDay) && fromEpochDay(epochDay) === text;
 }
+
+/** The `dayCount` days that end on `lastDate`. */
+export function getTrailingRange(
+  lastDate: LocalDate,
+  dayCount: number,
+): DateRange {
+  return { from: addLocalDays(lastDate, 1 - dayCount), to: lastDate };
+}

@@ -1,12 +1,14 @@
-import { Controller, type FieldValues } from 'react-hook-form';
+import { Controller, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { Button } from '@/ui/button';
 
 import { DateTimeField, type DateTimeFieldOptions } from './date-time-field';
 import type { FormFieldProps } from './form-field-props';
 
-type FormDateFieldProps = DateTimeFieldOptions &
+type FormDateFieldProps<Input extends FieldValues> = DateTimeFieldOptions &
   Readonly<{
+    /** Another field to validate again when this one changes. */
+    dependentField?: FieldPath<Input>;
     /** Labels a button that sets an optional field back to null. */
     clearLabel?: string;
   }>;
@@ -15,12 +17,14 @@ export function FormDateField<Input extends FieldValues, Output>({
   control,
   name,
   clearLabel,
+  dependentField,
   ...options
-}: FormFieldProps<Input, Output> & FormDateFieldProps) {
+}: FormFieldProps<Input, Output> & FormDateFieldProps<Input>) {
   return (
     <Controller
       control={control}
       name={name}
+      rules={{ deps: dependentField }}
       render={({ field, fieldState }) => (
         <>
           <DateTimeField

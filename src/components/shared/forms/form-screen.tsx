@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 import {
   useFormState,
@@ -11,10 +9,11 @@ import { closeScreen } from '@/components/navigation/close-screen';
 import { WRITE_FAILED_MESSAGE } from '@/components/shared/use-actions';
 import { useSingleFlight } from '@/components/shared/use-single-flight';
 import { Button } from '@/ui/button';
-import { askConfirmation } from '@/ui/confirm-dialog';
 import { ErrorText } from '@/ui/error-text';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
+
+import { useDiscardGuard } from './use-discard-guard';
 
 /** `cancelled` keeps the form open. */
 export type SaveResult = Promise<'cancelled' | void>;
@@ -28,16 +27,6 @@ type FormScreenProps<Input extends FieldValues, Output> = Readonly<{
   children: ReactNode;
 }>;
 
-export function askToDiscard(): Promise<boolean> {
-  return askConfirmation({
-    title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    kind: 'destructive',
-  });
-}
-
 /** A sheet with a Save button. It closes after a save, and asks before it discards input. */
 export function FormScreen<Input extends FieldValues, Output>({
   title,
@@ -46,15 +35,11 @@ export function FormScreen<Input extends FieldValues, Output>({
   onDelete,
   children,
 }: FormScreenProps<Input, Output>) {
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const isClosing = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isClosing.current || (await askToDiscard()))
-      navigation.dispatch(data.action);
-  });
+  useDiscardGuard(isDirty, isClosing);
 
   const writeAndClose = useSingleFlight(async (write: () => SaveResult) => {
     // The sheet still receives taps while it slides out.
