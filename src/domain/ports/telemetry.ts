@@ -14,6 +14,7 @@ export type TelemetryEvent =
         | 'billing'
         | 'health'
         | 'cleanup'
+        | 'lock'
         | 'render';
     }>;
 

@@ -6,6 +6,8 @@ import {
 } from './local-date';
 import { splitDateTime, toInstant, type LocalDateTime } from './wall-clock';
 
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
 /** Stored beside an entry's instant, so that travel never moves it to another day. */
 export type EntryZone = Readonly<{
   /** Minutes east of UTC. */
@@ -17,7 +19,7 @@ export type EntryTime = EntryZone & Readonly<{ instant: Instant }>;
 
 export function getUtcOffsetMinutes(instant: Instant): number {
   // Subtraction, because negating an offset of 0 gives -0.
-  return 0 - new Date(instant).getTimezoneOffset();
+  return 0 - Math.round(new Date(instant).getTimezoneOffset());
 }
 
 /** The offset and date of `instant` in the device's current zone. */
