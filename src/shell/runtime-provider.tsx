@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { LockCover } from '@/components/lock/lock-cover';
 import { useServices } from '@/components/shared/use-services';
 import { startRuntime, type Runtime } from '@/state/runtime';
 import { RuntimeContext } from '@/state/views/use-runtime';
@@ -74,9 +75,11 @@ export function RuntimeProvider({ onReady, children }: RuntimeProviderProps) {
           })
         }
       >
-        {children}
-        <ToastHost />
-        <ConfirmDialogHost />
+        <LockCover>
+          {children}
+          <ToastHost />
+          <ConfirmDialogHost />
+        </LockCover>
       </RecoveryBoundary>
     </RuntimeContext>
   );

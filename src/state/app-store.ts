@@ -20,6 +20,10 @@ export type AppState = Readonly<{
   today: LocalDate;
   reminderStatus: ReminderStatus;
   healthStatus: HealthStatus;
+  /** The app lock is waiting for the phone's unlock. */
+  isLocked: boolean;
+  /** The app lock is on and the app is not in the foreground. */
+  isCovered: boolean;
 }>;
 
 export type AppStore = StoreApi<AppState>;
@@ -34,5 +38,7 @@ export function createAppStore(logbook: Logbook, now: Instant): AppStore {
     ...toTimeState(now),
     reminderStatus: 'granted',
     healthStatus: 'idle',
+    isLocked: logbook.settings.appLock,
+    isCovered: false,
   }));
 }

@@ -5,6 +5,7 @@ import { HOUR_MS } from '@/domain/time/local-date';
 
 import { createAppStore } from './app-store';
 import { createLogbookWriter } from './logbook-writer';
+import { startAppLock } from './sync/app-lock';
 import { startClockTicker } from './sync/clock-ticker';
 import { startDeviceSync } from './sync/device-sync';
 import { startEntitlementSync } from './sync/entitlement-sync';
@@ -31,6 +32,7 @@ export function startRuntime(services: Services, logbook: Logbook) {
   const deviceSync = startDeviceSync(context);
   const entitlementSync = startEntitlementSync(context);
   const healthSync = createHealthSync(context);
+  const appLock = startAppLock(context);
 
   function handleForeground(): void {
     clockTicker.updateTime();
@@ -53,6 +55,7 @@ export function startRuntime(services: Services, logbook: Logbook) {
     ...context,
     handleForeground,
     syncDevice: deviceSync.requestRun,
+    appLock,
     healthSync,
     entitlementSync,
 
@@ -72,7 +75,7 @@ export function startRuntime(services: Services, logbook: Logbook) {
 
     stop(): void {
       unsubscribeFromLifecycle();
-      for (const routine of [clockTicker, deviceSync, entitlementSync])
+      for (const routine of [clockTicker, deviceSync, entitlementSync, appLock])
         routine.stop();
     },
   };

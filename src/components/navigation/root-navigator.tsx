@@ -34,6 +34,7 @@ const PAGE_ROUTES = [
   'site-rotation',
   'trends',
   'report',
+  'export',
 ];
 
 export function RootNavigator() {

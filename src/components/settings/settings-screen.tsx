@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AppLockRow } from '@/components/lock/app-lock-row';
 import { ProFeatureRow } from '@/components/pro/pro-feature-row';
 import { SubscriptionRows } from '@/components/pro/subscription-rows';
 import { useWeeklySlotText } from '@/components/schedule/use-weekly-slot-text';
@@ -17,6 +18,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
+import { DataSection } from './data-section';
 import { DeleteAllButton } from './delete-all-button';
 import { DiagnosticsRow } from './diagnostics-row';
 
@@ -60,8 +62,10 @@ export function SettingsScreen() {
         <ProFeatureRow route="/report" />
       </RowGroup>
       <SubscriptionRows />
+      <DataSection />
       <Section title="Privacy">
         <RowGroup>
+          <AppLockRow />
           {telemetry && <DiagnosticsRow />}
           <ListRow
             icon="shield"

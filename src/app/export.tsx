@@ -1,0 +1,5 @@
+import { ExportScreen } from '@/components/transfer/export-screen';
+
+export default function ExportRoute() {
+  return <ExportScreen />;
+}

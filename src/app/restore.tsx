@@ -1,0 +1,5 @@
+import { RestoreScreen } from '@/components/transfer/restore-screen';
+
+export default function RestoreRoute() {
+  return <RestoreScreen />;
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+
+import { useDateFormatter } from '@/components/shared/use-services';
+import { toLocalDate } from '@/domain/time/local-date';
+import { useSetting } from '@/state/views/logbook-views';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/row-group';
+import { Section } from '@/ui/section';
+
+export function DataSection() {
+  const { formatDate } = useDateFormatter();
+  const lastExportAt = useSetting('lastExportAt');
+  return (
+    <Section
+      title="Your data"
+      detail="Phone backups do not hold your logbook. Without a transfer file, a lost phone is a lost log."
+    >
+      <RowGroup>
+        <ListRow
+          icon="upload"
+          title="Export transfer file"
+          detail={
+            lastExportAt === null
+              ? 'Never exported'
+              : `Last export ${formatDate(toLocalDate(lastExportAt))}`
+          }
+          onPress={() => router.navigate('/export')}
+        />
+        <ListRow
+          icon="download"
+          title="Import transfer file"
+          detail="Replaces this logbook"
+          onPress={() => router.navigate('/restore')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
