@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RevealingScrollView } from './revealing-scroll-view';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { spacing } from './theme';
-import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
 
 type ScreenProps = ScreenFrameProps &
   Readonly<{
@@ -19,8 +14,6 @@ type ScreenProps = ScreenFrameProps &
 
 export function Screen({ footer, children, ...headerProps }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
-  const { scrollRef, contentRef, handleViewportLayout } =
-    useScrollToFocusedInput();
   return (
     // The keyboard covers the bottom inset, so the offset takes that padding back.
     <KeyboardAvoidingView
@@ -29,20 +22,11 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps) {
       style={styles.container}
     >
       <ScreenFrame {...headerProps}>
-        <ScrollView
-          ref={scrollRef}
-          onLayout={handleViewportLayout}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
+        <RevealingScrollView
+          contentStyle={[styles.content, !footer && { marginBottom: bottom }]}
         >
-          <View
-            ref={contentRef}
-            collapsable={false}
-            style={[styles.content, !footer && { marginBottom: bottom }]}
-          >
-            {children}
-          </View>
-        </ScrollView>
+          {children}
+        </RevealingScrollView>
         {!!footer && (
           <View style={[styles.footer, { marginBottom: bottom }]}>
             {footer}

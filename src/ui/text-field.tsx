@@ -1,7 +1,8 @@
-import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type Ref } from 'react';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { ErrorText } from './error-text';
+import { useRevealView } from './revealing-scroll-view';
 import { Text } from './text';
 import { spacing, textVariants } from './theme';
 import { useFieldStyles } from './use-field-styles';
@@ -29,8 +30,19 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useRef<View>(null);
+  const revealView = useRevealView();
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      revealView(containerRef.current),
+    );
+    return () => subscription.remove();
+  }, [isFocused, revealView]);
+
   return (
-    <View style={fieldStyles.container}>
+    <View ref={containerRef} collapsable={false} style={fieldStyles.container}>
       <View
         style={[
           fieldStyles.frame,

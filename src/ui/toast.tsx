@@ -6,7 +6,8 @@ import { MIN_TARGET_SIZE, radii, spacing } from './theme';
 import { Touchable } from './touchable';
 import { createThemedStyles } from './use-theme';
 
-const DURATION_MS = 8000;
+const DURATION_MS = 5000;
+const DURATION_WITH_UNDO_MS = 8000;
 
 type ToastProps = Readonly<{ message: string; onUndo?: () => void }>;
 
@@ -17,7 +18,9 @@ export function removeToast(): void {
 /** Replaces the visible toast, so only the latest change can be undone. */
 export function showToast(message: string, onUndo?: () => void): void {
   removeToast();
-  toast(<Toast message={message} onUndo={onUndo} />, { duration: DURATION_MS });
+  toast(<Toast message={message} onUndo={onUndo} />, {
+    duration: onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS,
+  });
   AccessibilityInfo.announceForAccessibility(
     onUndo ? `${message}. Undo is available.` : message,
   );

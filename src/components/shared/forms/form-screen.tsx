@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   useFormState,
   type FieldValues,
@@ -12,6 +12,7 @@ import { Button } from '@/ui/button';
 import { ErrorText } from '@/ui/error-text';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
+import { removeToast } from '@/ui/toast';
 
 import { useDiscardGuard } from './use-discard-guard';
 
@@ -40,6 +41,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   const isClosing = useRef(false);
 
   useDiscardGuard(isDirty, isClosing);
+  // An earlier Undo must not change rows under an open form.
+  useEffect(removeToast, []);
 
   const writeAndClose = useSingleFlight(async (write: () => SaveResult) => {
     // The sheet still receives taps while it slides out.
