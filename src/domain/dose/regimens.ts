@@ -15,12 +15,15 @@ export function isSameDosage(first: Dosage, second: Dosage): boolean {
   );
 }
 
-/** Undefined when `localDate` precedes the first regimen. */
-export function findRegimenOn(
+/** The regimen of `localDate`, or the first regimen for an earlier date. */
+export function findDosageFor(
   regimens: readonly Regimen[],
   localDate: LocalDate,
-): Regimen | undefined {
-  return regimens.findLast((regimen) => regimen.startedOn <= localDate);
+): Dosage | undefined {
+  return (
+    regimens.findLast((regimen) => regimen.startedOn <= localDate) ??
+    regimens[0]
+  );
 }
 
 /**

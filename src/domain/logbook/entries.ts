@@ -69,6 +69,14 @@ export function findDateSpan({
   return from === undefined ? null : { from, to: dates.at(-1) ?? from };
 }
 
+export function countEntries({
+  shots,
+  checkIns,
+  weights,
+}: EntryTables): number {
+  return shots.length + checkIns.length + weights.length;
+}
+
 /** "3 shots, 1 check-in, 0 weights". */
 export function formatEntryCounts({
   shots,

@@ -15,10 +15,8 @@ export function equalsIgnoringCase(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
 
-/** At most `maxLength` code points, ending in an ellipsis if `text` was cut. */
+/** At most `maxLength` long, ending in an ellipsis if cut. Never splits a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
-  const codePoints = [...text];
-  return codePoints.length <= maxLength
-    ? text
-    : `${codePoints.slice(0, maxLength - 1).join('')}…`;
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }

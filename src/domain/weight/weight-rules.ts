@@ -14,6 +14,9 @@ import {
 const MIN_WEIGHT_KG = 20;
 const MAX_WEIGHT_KG = 400;
 
+/** Keeps a limit valid after a round trip through pounds. */
+const CONVERSION_ERROR_KG = 1e-9;
+
 const RANGE_MESSAGES: Readonly<Record<WeightUnit, string>> = {
   kg: 'Enter a weight from 20 to 400 kg.',
   lb: 'Enter a weight from 44.1 to 881.8 lb.',
@@ -28,7 +31,10 @@ export type WeightInput = Readonly<{
 }>;
 
 export function isValidWeightKg(kg: number): boolean {
-  return kg >= MIN_WEIGHT_KG && kg <= MAX_WEIGHT_KG;
+  return (
+    kg >= MIN_WEIGHT_KG - CONVERSION_ERROR_KG &&
+    kg <= MAX_WEIGHT_KG + CONVERSION_ERROR_KG
+  );
 }
 
 /** Blank when `kg` is omitted. */
