@@ -35,6 +35,7 @@ const PAGE_ROUTES = [
   'trends',
   'report',
   'export',
+  'import-csv',
 ];
 
 export function RootNavigator() {

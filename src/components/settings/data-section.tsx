@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { ExportCsvRow } from '@/components/csv/export-csv-row';
 import { useDateFormatter } from '@/components/shared/use-services';
 import { toLocalDate } from '@/domain/time/local-date';
 import { useSetting } from '@/state/views/logbook-views';
@@ -31,6 +32,13 @@ export function DataSection() {
           title="Import transfer file"
           detail="Replaces this logbook"
           onPress={() => router.navigate('/restore')}
+        />
+        <ExportCsvRow />
+        <ListRow
+          icon="file-plus"
+          title="Import CSV"
+          detail="Adds history from another app"
+          onPress={() => router.navigate('/import-csv')}
         />
       </RowGroup>
     </Section>

@@ -6,7 +6,7 @@ import { describeError } from '@/domain/shared/input-error';
 import { useSingleFlight } from './use-single-flight';
 
 /** Takes a fraction from 0 to 1, and throws once the task is cancelled. */
-type ProgressReporter = (fraction: number) => void;
+export type ProgressReporter = (fraction: number) => void;
 
 export type LongTask = ReturnType<typeof useLongTask>;
 
@@ -21,6 +21,7 @@ export function useLongTask(fallbackErrorMessage: string) {
   );
   const percent = useStore(progressStore, (state) => state.percent);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [isRunning, setIsRunning] = useState(false);
   const isCancelled = useRef(false);
 
   function cancelTask(): void {
@@ -37,6 +38,7 @@ export function useLongTask(fallbackErrorMessage: string) {
     async (task: (reportProgress: ProgressReporter) => Promise<void>) => {
       isCancelled.current = false;
       setErrorMessage(undefined);
+      setIsRunning(true);
       try {
         await task(reportProgress);
       } catch (error) {
@@ -44,8 +46,9 @@ export function useLongTask(fallbackErrorMessage: string) {
           setErrorMessage(describeError(error, fallbackErrorMessage));
       }
       progressStore.setState({ percent: null });
+      setIsRunning(false);
     },
   );
 
-  return { runTask, cancelTask, percent, errorMessage };
+  return { runTask, cancelTask, isRunning, percent, errorMessage };
 }

@@ -3,10 +3,9 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useServices } from '@/components/shared/use-services';
-import { formatDoseAmount } from '@/domain/dose/dose-format';
-import { findRegimenOn, type Dosage } from '@/domain/dose/regimens';
-import type { Regimen, Shot } from '@/domain/logbook/logbook';
-import type { LocalDate } from '@/domain/time/local-date';
+import { toDosageInput } from '@/domain/dose/dose-format';
+import { findDosageFor } from '@/domain/dose/regimens';
+import type { Shot } from '@/domain/logbook/logbook';
 import { splitDateTime } from '@/domain/time/wall-clock';
 import { useTable, useToday } from '@/state/views/logbook-views';
 
@@ -16,20 +15,6 @@ import {
   type ShotFormOutput,
 } from './shot-form-schema';
 
-function toDosageInput(dosage: Dosage | undefined) {
-  return {
-    medName: dosage?.medName ?? '',
-    doseMcg: dosage ? formatDoseAmount(dosage.doseMcg) : '',
-  };
-}
-
-function findPrefill(
-  regimens: readonly Regimen[],
-  localDate: LocalDate,
-): Dosage | undefined {
-  return findRegimenOn(regimens, localDate) ?? regimens[0];
-}
-
 /** A new shot is pre-filled from the regimen of its date, until the user types over the dose. */
 export function useShotForm(editedShot: Shot | undefined) {
   const { clock } = useServices();
@@ -38,7 +23,7 @@ export function useShotForm(editedShot: Shot | undefined) {
   const form = useForm<ShotFormInput, unknown, ShotFormOutput>({
     resolver: valibotResolver(createShotFormSchema(clock, editedShot)),
     defaultValues: {
-      ...toDosageInput(editedShot ?? findPrefill(regimens, today)),
+      ...toDosageInput(editedShot ?? findDosageFor(regimens, today)),
       time: null,
       siteId: editedShot?.siteId ?? null,
       note: editedShot?.note ?? '',
@@ -50,7 +35,7 @@ export function useShotForm(editedShot: Shot | undefined) {
   useEffect(() => {
     if (editedShot || pickedTime === null) return;
     const prefill = toDosageInput(
-      findPrefill(regimens, splitDateTime(pickedTime).date),
+      findDosageFor(regimens, splitDateTime(pickedTime).date),
     );
     form.setValue('medName', prefill.medName);
     if (!getFieldState('doseMcg').isDirty)

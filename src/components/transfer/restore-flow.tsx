@@ -84,6 +84,7 @@ export function RestoreFlow({
       <Button
         label={isReplacing ? 'Replace my logbook' : 'Restore'}
         variant={isReplacing ? 'destructive' : 'primary'}
+        isBusy={task.isRunning}
         onPress={() => task.runTask(() => onConfirm(contents))}
       />
     );

@@ -3,7 +3,7 @@ import { getValue, type CsvLayout } from './csv-layout';
 import type { CsvRow } from './csv-table';
 
 /** Some exports stack several tables in one file, each under its own header. */
-function classifyRow(
+export function classifyRow(
   row: CsvRow,
   { columns, headings }: CsvLayout,
 ): 'data' | 'same-header' | 'other-header' {

@@ -1,0 +1,5 @@
+import { ImportCsvScreen } from '@/components/csv/import-csv-screen';
+
+export default function ImportCsvRoute() {
+  return <ImportCsvScreen />;
+}
