@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { describeError } from '@/domain/shared/input-error';
+import { removeToast } from '@/ui/toast';
 
 import { useSingleFlight } from './use-single-flight';
 
@@ -37,6 +38,8 @@ export function useLongTask(fallbackErrorMessage: string) {
   const runTask = useSingleFlight(
     async (task: (reportProgress: ProgressReporter) => Promise<void>) => {
       isCancelled.current = false;
+      // A toast would cover the progress bar and the error.
+      removeToast();
       setErrorMessage(undefined);
       setIsRunning(true);
       try {

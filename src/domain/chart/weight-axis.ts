@@ -4,10 +4,13 @@ import {
   type WeightUnit,
 } from '@/domain/weight/weight-units';
 
-const DECIMAL_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100];
-const STONE_STEPS_LB = [1, 2, 7, 14, 28, 70];
+const DECIMAL_STEPS = [1, 2, 5, 10, 20, 50, 100];
+const STONE_STEPS_LB = [2, 7, 14, 28, 70];
 const LARGEST_STEP = 280;
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
+
+/** Keeps ordinary day-to-day variation from filling the chart. */
+const MIN_SPAN_KG = 3;
 
 export type WeightAxis = Readonly<{
   ticks: readonly Readonly<{ y: number; label: string }>[];
@@ -27,10 +30,9 @@ export function buildWeightAxis(
   top: number,
   bottom: number,
 ): WeightAxis {
-  const [minimum, maximum] = [
-    toDisplayValue(minKg, unit),
-    toDisplayValue(maxKg, unit),
-  ];
+  const paddingKg = Math.max(0, MIN_SPAN_KG - (maxKg - minKg)) / 2;
+  const minimum = toDisplayValue(minKg - paddingKg, unit);
+  const maximum = toDisplayValue(maxKg + paddingKg, unit);
   const steps = unit === 'st' ? STONE_STEPS_LB : DECIMAL_STEPS;
   const step =
     steps.find(

@@ -113,7 +113,17 @@ export function paginateTables(
 ): Block[][] {
   let page = [...firstPage];
   const pages = [page];
+
+  function startPage(): void {
+    page = [];
+    pages.push(page);
+  }
   for (const table of tables) {
+    // A table that needs a page break anyway starts on a new page.
+    if (
+      layOutTable(table, size.width, size.height - sumHeights(page)).remainder
+    )
+      startPage();
     let pendingTable: Table | null = table;
     while (pendingTable) {
       const { block, remainder } = layOutTable(
@@ -126,10 +136,7 @@ export function paginateTables(
         throw new RangeError(
           `paginateTables: a row of "${table.title}" is taller than ${size.height} pt`,
         );
-      if (remainder) {
-        page = [];
-        pages.push(page);
-      }
+      if (remainder) startPage();
       pendingTable = remainder;
     }
   }
