@@ -48,7 +48,6 @@ module.exports = defineConfig([
       'import/internal-regex': '^@(dev|test)?/',
     },
     rules: {
-      'import/no-unresolved': ['error', { ignore: ['^@(dev|test)/'] }],
       'import/order': [
         'error',
         {

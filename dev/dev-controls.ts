@@ -1,4 +1,5 @@
-import { returnToHome } from '@/components/navigation/close-screen';
+import { router } from 'expo-router';
+
 import type { Runtime } from '@/state/runtime';
 import { removeToast } from '@/ui/toast';
 
@@ -45,7 +46,8 @@ export function createDevControls(runtime: Runtime, standIns: StandIns) {
     );
     await runtime.waitUntilIdle();
     await waitForRender();
-    returnToHome();
+    if (router.canDismiss()) router.dismissAll();
+    if (location.pathname !== '/') router.replace('/');
     await waitForRender();
   }
 

@@ -6,8 +6,7 @@ export function closeScreen(): void {
   else router.replace('/');
 }
 
-/** Closes every screen above the tabs and shows Home. */
+/** From a screen outside the tabs: closes every such screen and shows Home. */
 export function returnToHome(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
+  router.dismissTo('/');
 }

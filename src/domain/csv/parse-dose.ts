@@ -2,31 +2,28 @@ import { doseTextSchema } from '@/domain/dose/dose-rules';
 
 import { CellError, quoteCell, validateCell } from './cell-text';
 
-/** One amount in mg that stands apart from other digits and is not a concentration such as mg/ml. */
-const EMBEDDED_DOSE_PATTERN =
-  /^(|.*[a-z®™]|.*[a-z][^ ]* [-–(]? ?)(\d[\d.,]*|[.,]\d+) ?mg\b\)?([^\d/]*)$/i;
 const MAX_DESCRIPTION_LENGTH = 120;
 
 export function tidyMedName(text: string): string {
   // NFKC has already turned ™ into "TM".
   return text
     .replace(/®|(?<=[a-z])TM\b/g, '')
-    .replace(/[.,:]$/, '')
-    .trim();
+    .replace(/^[-–) ]+|[-–(.,: ]+$/g, '');
 }
 
-/** Splits "Mounjaro® 2.5 mg". Null unless `text` holds exactly one amount in milligrams. */
+/** Splits "Mounjaro® 2.5 mg". Null unless `text` holds exactly one plain amount in milligrams. */
 export function splitShotDescription(
   text: string,
 ): Readonly<{ medName: string; doseText: string }> | null {
-  const match =
-    text.length > MAX_DESCRIPTION_LENGTH
-      ? null
-      : EMBEDDED_DOSE_PATTERN.exec(text);
-  const [, before = '', amount, after = ''] = match ?? [];
-  if (amount === undefined || /\d ?mg/i.test(before)) return null;
+  if (text.length > MAX_DESCRIPTION_LENGTH) return null;
+  const [before = '', amount, after = '', secondAmount] =
+    text.split(/([\d.,]+) ?mg\b/i);
+  // "2.5-5 mg" is a range, "2 x 2.5 mg" a multiple and "10 mg/ml" a concentration.
+  const followsNumber = /(^|[ (])[\d.,]+ ?([-–x×/]|to)? ?$/i.test(before);
+  if (!amount || secondAmount || followsNumber || /[\d/]/.test(after))
+    return null;
   return {
-    medName: tidyMedName(before.replace(/[-–( ]+$/, '') || after),
+    medName: tidyMedName(before) || tidyMedName(after),
     doseText: `${amount} mg`,
   };
 }
