@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import type { AppServices } from '@/components/shared/use-services';
 import { expoSqlDriver } from '@/infrastructure/database/expo-sql-driver';
@@ -12,6 +13,8 @@ import { createDevControls, type DevControls } from './dev-controls';
 import { DevPanel } from './panel/dev-panel';
 import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
 import { browserDocumentHost } from './stand-ins/browser-document-host';
+import { applyBrowserFontScale } from './stand-ins/browser-font-scale';
+import { createFailingSqlDriver } from './stand-ins/failing-sql-driver';
 import { createStandIns } from './stand-ins/stand-ins';
 import { createBrowserState } from './stand-ins/state-factory';
 
@@ -22,7 +25,12 @@ const MIN_WIDTH_FOR_PANEL = 1050;
 
 const standIns = createStandIns(createBrowserState, browserDocumentHost);
 const services: AppServices = {
-  ...createPortableServices(expoSqlDriver),
+  ...createPortableServices(
+    createFailingSqlDriver(
+      expoSqlDriver,
+      () => standIns.databaseFaults.getState().isFailing,
+    ),
+  ),
   ...standIns,
   DateTimePicker: BrowserDateTimePicker,
 };
@@ -66,5 +74,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
 });
+
+// As on a phone: covered tabs are detached, and long tasks yield through timers.
+enableScreens();
+Reflect.set(globalThis, 'scheduler', undefined);
+
+const { fontScale } = standIns.display.getState();
+if (fontScale !== 1) applyBrowserFontScale(fontScale);
 
 registerRootComponent(BrowserApp);

@@ -136,6 +136,23 @@ export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
           <PanelOutput lines={[`${samples.length} samples`]} />
         </PanelSection>
 
+        <PanelSection title="Text size">
+          <StateSelect
+            state={standIns.display}
+            field="fontScale"
+            options={[1, 1.3, 2]}
+            onChange={() => location.reload()}
+          />
+        </PanelSection>
+
+        <PanelSection title="Database writes">
+          <StateSelect
+            state={standIns.databaseFaults}
+            field="isFailing"
+            options={[false, true]}
+          />
+        </PanelSection>
+
         <PanelSection title="Unlock prompt">
           <StateSelect
             state={deviceLock.state}

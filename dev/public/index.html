@@ -18,13 +18,11 @@
       }
 
       /*
-       * On a phone a covered screen keeps its layout and takes no focus. In a
-       * browser the stack collapses it, so that a virtualised list measures
-       * empty rows and renders them all, and covered tabs stay focusable.
+       * On a phone a covered screen keeps its layout. A browser collapses it, so
+       * that a virtualised list measures empty rows and renders them all.
        */
       div[aria-hidden='true']:is(
           [style*='display: none'],
-          [style*='z-index: -1'],
           [style*='opacity: 0;']
         ) {
         display: flex !important;

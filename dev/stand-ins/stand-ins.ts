@@ -28,6 +28,8 @@ export function createStandIns(
   } = createFakeDocuments(documentHost);
   return {
     clock: { ...clock, state: clockState },
+    display: createState('display', { fontScale: 1 }),
+    databaseFaults: createState('databaseFaults', { isFailing: false }),
     push: createFakePushGateway(createState, clock),
     billing: createFakeBilling(createState, clock),
     telemetry: createFakeTelemetry(createState),

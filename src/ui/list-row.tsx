@@ -72,8 +72,7 @@ export function ListRow({
 
   const row = onPress ? (
     <Touchable
-      label={title}
-      accessibilityValue={{ text: [detail, tag].filter(Boolean).join(', ') }}
+      label={[title, detail, tag].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
       {...accessibilityProps}

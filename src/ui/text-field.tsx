@@ -115,5 +115,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 104,
     textAlignVertical: 'top',
   },
-  suffix: { flexShrink: 0, paddingBottom: spacing.sm },
+  suffix: {
+    flexShrink: 0,
+    marginTop: LABEL_OVERLAP,
+    paddingBottom: spacing.sm,
+  },
 }));

@@ -12,19 +12,21 @@ export function DataSection() {
   const { formatDate } = useDateFormatter();
   const lastExportAt = useSetting('lastExportAt');
   return (
-    <Section
-      title="Your data"
-      detail="Phone backups do not hold your logbook. Without a transfer file, a lost phone is a lost log."
-    >
+    <Section title="Your data">
       <RowGroup>
         <ListRow
-          icon="upload"
-          title="Export transfer file"
-          detail={
+          icon="archive"
+          title={
             lastExportAt === null
               ? 'Never exported'
               : `Last export ${formatDate(toLocalDate(lastExportAt))}`
           }
+          detail="Phone backups do not hold your logbook. Without a transfer file, a lost phone is a lost log."
+        />
+        <ListRow
+          icon="upload"
+          title="Export transfer file"
+
           onPress={() => router.navigate('/export')}
         />
         <ListRow

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useServices } from '@/components/shared/use-services';
@@ -9,6 +9,7 @@ import { formatCount } from '@/domain/shared/text';
 import type { DateRange } from '@/domain/time/local-date';
 import { useTable } from '@/state/views/logbook-views';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/theme';
 import { useColors } from '@/ui/use-theme';
 
 const HEIGHT = 44;
@@ -31,7 +32,7 @@ export function StepBars({
     )
     .join('');
   return (
-    <View>
+    <View style={styles.container}>
       <Text variant="smallBold" color="softText">
         {`Steps · ${computeMeanSteps(stepDays).toLocaleString(locale.languageTag)} a day over ${formatCount(stepDays.length, 'day')}`}
       </Text>
@@ -46,3 +47,7 @@ export function StepBars({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.md },
+});

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDateFormatter } from '@/components/shared/use-services';
 import { summarizeWeightSeries } from '@/domain/chart/chart-summary';
@@ -21,9 +21,11 @@ export function WeightChartView({
   series,
 }: Readonly<{ series: WeightSeries }>) {
   const formatter = useDateFormatter();
-  // Computed, not measured, so that the chart is in the first frame.
-  const width =
-    Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING;
+  // Starts from the window's width, so that the chart is in the first frame.
+  const windowWidth = useWindowDimensions().width;
+  const [width, setWidth] = useState(
+    Math.min(windowWidth, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING,
+  );
   const chart = useMemo(
     () => buildWeightChart(series, { width, height: CHART_HEIGHT }, formatter),
     [series, width, formatter],
@@ -33,9 +35,9 @@ export function WeightChartView({
     [series, formatter],
   );
   return (
-    <>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ChartWithCursor chart={chart} unit={series.unit} summary={summary} />
       <StepBars chart={chart} range={series.range} />
-    </>
+    </View>
   );
 }

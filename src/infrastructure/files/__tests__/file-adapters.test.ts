@@ -30,19 +30,17 @@ function writeCacheFile(directoryName: string, text: string): File {
 
 function mockPickedFile(text: string): File {
   const file = writeCacheFile('DocumentPicker', text);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [
-        {
-          uri: file.uri,
-          name: 'transfer',
-          mimeType: 'application/octet-stream',
-          lastModified: 0,
-        },
-      ],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [
+      {
+        uri: file.uri,
+        name: 'transfer',
+        mimeType: 'application/octet-stream',
+        lastModified: 0,
+      },
+    ],
+  });
   return file;
 }
 
@@ -94,12 +92,10 @@ test('a cancelled picker is not an error', async () => {
 });
 
 test('a second report of the same name replaces the first', async () => {
-  jest
-    .mocked(printToFileAsync)
-    .mockImplementation(async (options) => ({
-      uri: writeCacheFile('Print', options?.html ?? '').uri,
-      numberOfPages: 1,
-    }));
+  jest.mocked(printToFileAsync).mockImplementation(async (options) => ({
+    uri: writeCacheFile('Print', options?.html ?? '').uri,
+    numberOfPages: 1,
+  }));
   for (const html of ['first', 'second'])
     await expoPrinter.sharePdf({
       html,

@@ -89,12 +89,10 @@ describe('Android', () => {
   async function runBackgroundTask(): Promise<string> {
     createAndroidWidgetGateway(services);
     const renderWidget = jest.fn();
-    await jest
-      .mocked(registerWidgetTaskHandler)
-      .mock.lastCall![0]({
-        widgetAction: 'WIDGET_UPDATE',
-        renderWidget,
-      } as unknown as WidgetTaskHandlerProps);
+    await jest.mocked(registerWidgetTaskHandler).mock.lastCall![0]({
+      widgetAction: 'WIDGET_UPDATE',
+      renderWidget,
+    } as unknown as WidgetTaskHandlerProps);
     const { type: renderView, props } = renderWidget.mock.lastCall[0].light;
     return renderView(props).props.accessibilityLabel;
   }

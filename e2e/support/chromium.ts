@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE_CONTEXT = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/Berlin',
+};
+
+export function getLaunchOptions() {
+  const candidates = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) =>
+      EXECUTABLE_NAMES.map((name) => join(directory, name)),
+    );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+  if (!executablePath)
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  return { executablePath };
+}
