@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 
 import type { AppServices } from '@/components/shared/use-services';
 import { expoSqlDriver } from '@/infrastructure/database/expo-sql-driver';
@@ -75,8 +74,7 @@ const styles = StyleSheet.create({
   },
 });
 
-// As on a phone: covered tabs are detached, and long tasks yield through timers.
-enableScreens();
+// Hermes has no scheduler.yield(), so long tasks yield through timers.
 Reflect.set(globalThis, 'scheduler', undefined);
 
 const { fontScale } = standIns.display.getState();

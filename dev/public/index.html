@@ -28,6 +28,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* On a phone a covered tab takes no focus. */
+      div[style*='z-index: -1;'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

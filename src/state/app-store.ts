@@ -15,6 +15,8 @@ export type HealthStatus =
 export type AppState = Readonly<{
   /** A read-only copy of the database. Only the logbook writer replaces it. */
   logbook: Logbook;
+  /** False for the moment after launch in which `logbook` holds only recent daily entries. */
+  isFullyLoaded: boolean;
   /** Advances each minute, on each write and on each return to the foreground. */
   now: Instant;
   today: LocalDate;
@@ -35,6 +37,7 @@ export function toTimeState(now: Instant): Pick<AppState, 'now' | 'today'> {
 export function createAppStore(logbook: Logbook, now: Instant): AppStore {
   return createStore<AppState>(() => ({
     logbook,
+    isFullyLoaded: false,
     ...toTimeState(now),
     reminderStatus: 'granted',
     healthStatus: 'idle',

@@ -16,12 +16,18 @@ export function createLogbookWriter(
   { storage, clock, random }: Services,
   store: AppStore,
 ) {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const fullLoad = storage
+    .load()
+    .then((logbook) => store.setState({ logbook, isFullyLoaded: true }));
+  let queueTail: Promise<unknown> = fullLoad.catch(() => undefined);
 
   function enqueueTask<Result>(
     task: (logbook: Logbook) => Promise<Result>,
   ): Promise<Result> {
-    const result = queueTail.then(() => task(store.getState().logbook));
+    // No task ever sees a partial logbook: after a failed load, every one rejects.
+    const result = Promise.all([fullLoad, queueTail]).then(() =>
+      task(store.getState().logbook),
+    );
     // The caller receives the rejection; the queue goes on.
     queueTail = result.catch(() => undefined);
     return result;
@@ -32,6 +38,9 @@ export function createLogbookWriter(
   }
 
   return {
+    /** Rejects when the rest of the logbook cannot be read. */
+    waitUntilLoaded: (): Promise<void> => fullLoad,
+
     /** Resolves with the action that undoes `action`. */
     dispatch: (action: Action): Promise<Action> =>
       enqueueTask(async (logbook) => {

@@ -17,9 +17,9 @@ const TEMPORARY_FILE_LIFETIME_MS = HOUR_MS;
 
 export type Runtime = ReturnType<typeof startRuntime>;
 
-/** Creates the store around a loaded `logbook` and starts the routines that keep it current. */
-export function startRuntime(services: Services, logbook: Logbook) {
-  const store = createAppStore(logbook, services.clock.now());
+/** Creates the store around `recentLogbook`, loads the rest, and starts the routines that keep it current. */
+export function startRuntime(services: Services, recentLogbook: Logbook) {
+  const store = createAppStore(recentLogbook, services.clock.now());
   const writer = createLogbookWriter(services, store);
 
   function trackEvent(event: TelemetryEvent): void {

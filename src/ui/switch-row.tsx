@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -15,14 +17,27 @@ const TRACK_PADDING = 3;
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'detail' | 'icon'> &
   Readonly<{ isOn: boolean; onChange: (isOn: boolean) => void }>;
 
+/** Mounts at the opposite end and slides to `offset`. */
+function SlidingThumb({ offset }: Readonly<{ offset: number }>) {
+  const styles = useStyles();
+  const position = useSharedValue(THUMB_TRAVEL - offset);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.get() }],
+  }));
+  useEffect(() => {
+    position.set(withTiming(offset, { duration: 150 }));
+  }, [position, offset]);
+  return <Animated.View style={[styles.thumb, positionStyle]} />;
+}
+
 /** The whole row is the switch. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
-    ],
-  }));
+  // The thumb is static until the first change, so that opening a screen does not load Reanimated.
+  const [wasInitiallyOn] = useState(isOn);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (isOn !== wasInitiallyOn && !hasChanged) setHasChanged(true);
+  const offset = isOn ? THUMB_TRAVEL : 0;
   return (
     <ListRow
       {...rowProps}
@@ -31,7 +46,11 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       onPress={() => onChange(!isOn)}
       indicator={
         <View style={[styles.track, isOn && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, thumbPosition]} />
+          {hasChanged ? (
+            <SlidingThumb offset={offset} />
+          ) : (
+            <View style={[styles.thumb, { marginLeft: offset }]} />
+          )}
         </View>
       }
     />

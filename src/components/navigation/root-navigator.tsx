@@ -3,6 +3,7 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useIsSetUp } from '@/state/views/logbook-views';
 import { useColors } from '@/ui/use-theme';
 
+import { renderWhenLoaded } from './render-when-loaded';
 import { useIsReducedMotion } from './use-is-reduced-motion';
 import { useReminderTaps } from './use-reminder-taps';
 
@@ -52,6 +53,7 @@ export function RootNavigator() {
       }}
     >
       <Stack
+        screenLayout={renderWhenLoaded}
         screenOptions={{
           headerShown: false,
           animation: isReducedMotion ? 'none' : 'default',

@@ -7,6 +7,8 @@ import { MAX_CONTENT_WIDTH, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { createThemedStyles } from '@/ui/use-theme';
 
+import { renderWhenLoaded } from './render-when-loaded';
+
 const TABS: readonly Readonly<{
   name: string;
   label: string;
@@ -52,6 +54,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <Tabs
+      screenLayout={renderWhenLoaded}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     />

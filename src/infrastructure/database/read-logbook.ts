@@ -9,6 +9,15 @@ import {
   type SqlTableName,
 } from './table-definitions';
 
+type ReadScope = 'all' | 'recent';
+
+const DAILY_TABLES: readonly SqlTableName[] = [
+  'checkIns',
+  'weights',
+  'stepDays',
+];
+const RECENT_ROW_COUNT = 7;
+
 function buildJsonExpression(column: string, type: ColumnType): string {
   switch (type) {
     case 'boolean':
@@ -23,23 +32,38 @@ function buildJsonExpression(column: string, type: ColumnType): string {
   }
 }
 
-function buildTableQuery(name: SqlTableName): string {
-  const { columns, orderBy } = TABLE_DEFINITIONS[name];
+function buildRowQuery(name: SqlTableName, scope: ReadScope): string {
+  const { orderBy } = TABLE_DEFINITIONS[name];
+  const descendingOrder = orderBy.map((column) => `${column} DESC`).join(', ');
+  const source =
+    scope === 'recent' && DAILY_TABLES.includes(name)
+      ? `(SELECT * FROM ${name} ORDER BY ${descendingOrder} LIMIT ${RECENT_ROW_COUNT})`
+      : name;
+  return `SELECT * FROM ${source} ORDER BY ${orderBy.join(', ')}`;
+}
+
+function buildTableQuery(name: SqlTableName, scope: ReadScope): string {
+  const { columns } = TABLE_DEFINITIONS[name];
   const fields = Object.entries(columns).map(
     ([column, type]) => `'${column}', ${buildJsonExpression(column, type)}`,
   );
   return `(SELECT json_group_array(json_object(${fields.join(', ')}))
-    FROM (SELECT * FROM ${name} ORDER BY ${orderBy})) AS ${name}`;
+    FROM (${buildRowQuery(name, scope)})) AS ${name}`;
 }
 
 /**
  * Reads every table in one statement, each as one JSON string. A result row
  * costs a native-to-JavaScript conversion, and a 20-year log has 16,000 of them.
  */
-export async function readLogbook(connection: SqlConnection): Promise<Logbook> {
+export async function readLogbook(
+  connection: SqlConnection,
+  scope: ReadScope,
+): Promise<Logbook> {
   const jsonByTable = await connection.getFirstAsync<
     Record<SqlTableName, string>
-  >(`SELECT ${SQL_TABLE_NAMES.map(buildTableQuery).join(', ')}`);
+  >(
+    `SELECT ${SQL_TABLE_NAMES.map((name) => buildTableQuery(name, scope)).join(', ')}`,
+  );
   if (!jsonByTable)
     throw new Error('readLogbook: the aggregate query returned no row');
   return {

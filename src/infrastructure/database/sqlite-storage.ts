@@ -46,7 +46,9 @@ export function createSqliteStorage(driver: SqlDriver): LogbookStorage {
   }
 
   return {
-    load: async () => readLogbook(await getConnection()),
+    load: async () => readLogbook(await getConnection(), 'all'),
+
+    loadRecent: async () => readLogbook(await getConnection(), 'recent'),
 
     write: (changes) =>
       runInTransaction((connection) => writeChanges(connection, changes)),

@@ -53,3 +53,37 @@ test('a render error shows the recovery screen, which reopens the app', async ()
   await pressButtons('Reopen Sennight');
   expect(screen.getByText('Your week')).toBeVisible();
 });
+
+describe('while older entries are still loading', () => {
+  async function launchWithPendingLoad(url: string) {
+    const device = await createTestDevice({ logbook: buildLogbook() });
+    jest
+      .spyOn(device.storage, 'load')
+      .mockReturnValueOnce(new Promise(() => undefined));
+    await launchApp(device, url);
+    return device;
+  }
+
+  test('Home is shown, and its writes wait', async () => {
+    const device = await launchWithPendingLoad('/');
+    await pressButtons('Nothing today');
+
+    expect((await device.storage.load()).checkIns).toEqual([]);
+  });
+
+  test('nothing can be exported', async () => {
+    await launchWithPendingLoad('/export');
+
+    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+  });
+});
+
+test('older entries that cannot be read give the failure screen', async () => {
+  const device = await createTestDevice({ logbook: buildLogbook() });
+  jest
+    .spyOn(device.storage, 'load')
+    .mockRejectedValue(new Error('SQLITE_CORRUPT: simulated'));
+  await launchApp(device);
+
+  expect(screen.getByText('Your logbook did not open')).toBeVisible();
+});

@@ -18,6 +18,9 @@ type EntryListProps = Readonly<{
   hiddenCount: number;
 }>;
 
+/** A long jump mounts many rows for a moment, and by default the list keeps them all. */
+const RECYCLE_POOL_SIZE = 10;
+
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 function getEntryKey(entry: Entry): string {
@@ -36,6 +39,7 @@ export function EntryList({
       data={entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       // By default the list scrolls to hold its rows still, which hides a new entry above them.
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.content}
