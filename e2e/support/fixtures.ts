@@ -9,6 +9,7 @@ const START_TIME = new Date('2027-01-11T08:50+01:00');
 /** Every test also fails on a console error, or on a request that leaves the app's origin. */
 export const test = base.extend<{ app: AppPage }, { serverUrl: string }>({
   serverUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       const server = await startStaticServer();
       await provide(server.url);
