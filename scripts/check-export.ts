@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 const EXPORT_DIRECTORY = 'dist';
 
-/** Android Hermes bytecode of an app that only imports Sennight's libraries. */
-const LIBRARY_BYTECODE_BYTE_COUNT = 4_904_658;
+/** The same Android export of an entry that only imports the libraries: see docs/performance.md. */
+const LIBRARY_BYTECODE_BYTE_COUNT = 4_315_896;
 const MAX_BYTECODE_RATIO = 1.15;
 
 const EXPECTED_FONTS = [

@@ -11,8 +11,8 @@ import { radii, spacing } from './theme';
 import { Touchable } from './touchable';
 import { createThemedStyles } from './use-theme';
 
-/** From this font scale the decorative icon gives its room to the text. */
-const ICON_HIDING_FONT_SCALE = 1.6;
+/** From this font scale the icon is hidden and the tag moves under the text. */
+const LARGE_FONT_SCALE = 1.6;
 
 /** The narrowest the text may get before `action` wraps under it. */
 const MIN_CONTENT_WIDTH = 170;
@@ -43,9 +43,15 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = fontScale >= LARGE_FONT_SCALE;
+  const tagLabel = !!tag && (
+    <Text variant="smallBold" color="brand" style={styles.tag}>
+      {tag}
+    </Text>
+  );
   const content = (
     <>
-      {icon && fontScale < ICON_HIDING_FONT_SCALE && (
+      {icon && !isLargeText && (
         <View style={styles.iconTile}>
           <Icon name={icon} />
         </View>
@@ -57,12 +63,9 @@ export function ListRow({
             {detail}
           </Text>
         )}
+        {isLargeText && tagLabel}
       </View>
-      {!!tag && (
-        <Text variant="smallBold" color="brand" style={styles.tag}>
-          {tag}
-        </Text>
-      )}
+      {!isLargeText && tagLabel}
       {indicator}
       {onPress && !tag && !indicator && !action && (
         <Icon name="chevron-right" color="softText" />
@@ -127,7 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.brandTint,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: 'flex-start' },
   tag: {
     flexShrink: 0,
     overflow: 'hidden',

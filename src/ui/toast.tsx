@@ -16,10 +16,14 @@ export function removeToast(): void {
 }
 
 /** Replaces the visible toast, so only the latest change can be undone. */
-export function showToast(message: string, onUndo?: () => void): void {
+export function showToast(
+  message: string,
+  onUndo?: () => void,
+  durationMs = onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS,
+): void {
   removeToast();
   toast(<Toast message={message} onUndo={onUndo} />, {
-    duration: onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS,
+    duration: durationMs,
   });
   AccessibilityInfo.announceForAccessibility(
     onUndo ? `${message}. Undo is available.` : message,

@@ -16,6 +16,9 @@ import { CsvPreview } from './csv-preview';
 import { CsvQuestions } from './csv-questions';
 import { useCsvImport } from './use-csv-import';
 
+/** Long enough to look at History before deciding. */
+const UNDO_DURATION_MS = 30_000;
+
 export function ImportCsvScreen() {
   const navigation = useNavigation();
   const { saveWithUndo } = useActions();
@@ -30,6 +33,7 @@ export function ImportCsvScreen() {
     await saveWithUndo(
       importEntries(preview.contents.entries),
       `${countText} imported`,
+      UNDO_DURATION_MS,
     );
     if (navigation.isFocused()) closeScreen();
   }

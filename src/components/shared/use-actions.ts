@@ -20,6 +20,7 @@ export function useActions() {
   function showUndoToast(
     message: string,
     undoActions: readonly Action[],
+    durationMs?: number,
   ): void {
     async function undoAll(): Promise<void> {
       for (const action of undoActions.toReversed())
@@ -27,11 +28,19 @@ export function useActions() {
       showToast('Undone');
     }
     services.haptics.playSuccess();
-    showToast(message, () => void undoAll().catch(reportWriteFailure));
+    showToast(
+      message,
+      () => void undoAll().catch(reportWriteFailure),
+      durationMs,
+    );
   }
 
-  async function saveWithUndo(action: Action, message: string): Promise<void> {
-    showUndoToast(message, [await writer.dispatch(action)]);
+  async function saveWithUndo(
+    action: Action,
+    message: string,
+    undoDurationMs?: number,
+  ): Promise<void> {
+    showUndoToast(message, [await writer.dispatch(action)], undoDurationMs);
   }
 
   return {

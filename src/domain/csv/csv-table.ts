@@ -137,7 +137,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
   }
   return {
     preamble: data.slice(0, rowIndex).flat().join(' '),
-    header: data[rowIndex] ?? [],
+    header: data[rowIndex]?.slice(0, MAX_COLUMN_COUNT) ?? [],
     rows: rows
       .slice(rowIndex + 1)
       .filter(({ cells }) => cells.some((cell) => cell.trim() !== '')),

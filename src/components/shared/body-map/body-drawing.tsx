@@ -89,6 +89,12 @@ type BodyDrawingProps = Readonly<{
 
 export function BodyDrawing({ side, getAppearance }: BodyDrawingProps) {
   const colors = useColors();
+  // An arm that is least recent is outlined in the front view too, where the caption refers to it.
+  const drawnSiteIds = SITE_IDS.filter(
+    (siteId) =>
+      getSiteSide(siteId) === side ||
+      (side === 'front' && getAppearance(siteId).outline === 'dashed'),
+  );
   return (
     <Svg
       width="100%"
@@ -109,11 +115,9 @@ export function BodyDrawing({ side, getAppearance }: BodyDrawingProps) {
         strokeWidth={2}
         strokeLinecap="round"
       />
-      {SITE_IDS.filter((siteId) => getSiteSide(siteId) === side).map(
-        (siteId) => (
-          <SiteShape key={siteId} siteId={siteId} {...getAppearance(siteId)} />
-        ),
-      )}
+      {drawnSiteIds.map((siteId) => (
+        <SiteShape key={siteId} siteId={siteId} {...getAppearance(siteId)} />
+      ))}
     </Svg>
   );
 }
