@@ -47,4 +47,4 @@ export const OTHER_SYMPTOM_NAMES =
 
 /** Columns that are neither a weighing nor a symptom, whatever their unit or values. */
 export const IGNORED_NAME_PATTERN =
-  /trend|average|avg|target|goal|mass|fat\b|muscle|bone|water|hydration|change|level|calori|kalori|protein|carb|fib(er|re)|step|week|bmi/;
+  /trend|average|avg|target|goal|mass|fat\b|muscle|bone|water|hydration|change|lost|level|calori|kalori|protein|carb|fib(er|re)|step|week|bmi/;

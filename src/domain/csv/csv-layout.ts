@@ -29,7 +29,7 @@ export type CsvLayout = Readonly<{
   symptomColumns: readonly Heading[];
   /** The unit that the header or the text above it gives for weights. */
   weightUnit: WeightUnit | undefined;
-  /** Sennight's own export, whose names need no tidying. */
+  /** Sennight's own export, whose names need no normalising. */
   isOwnExport: boolean;
 }>;
 
@@ -73,7 +73,11 @@ function findHeadingUnit(heading: Heading | undefined): WeightUnit | undefined {
 }
 
 /** A stones column beside a pounds column is one weight. */
-function pickWeightColumns(candidates: readonly Heading[]): Columns {
+function pickWeightColumns(headings: readonly Heading[]): Columns {
+  // The brackets can hold a qualifier in place of a unit: "Weight (7-day average)".
+  const candidates = headings.filter(
+    ({ unit }) => !IGNORED_NAME_PATTERN.test(unit),
+  );
   const stones = candidates.find(
     (heading) => findHeadingUnit(heading) === 'st',
   );

@@ -75,14 +75,14 @@ function hasOverlongLine(text: string): boolean {
 
 function splitRows(text: string, delimiter: string, maxRowCount: number) {
   // papaparse sees a quote only directly after the delimiter, so spaces there are dropped first.
-  const tightText = text.includes(`${delimiter} `)
+  const unpaddedText = text.includes(`${delimiter} `)
     ? text.replace(
         new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'),
         '$1$2',
       )
     : text;
   // Without `newline`, papaparse guesses it with a regular expression that is quadratic on Hermes.
-  return Papa.parse<string[]>(tightText, {
+  return Papa.parse<string[]>(unpaddedText, {
     delimiter,
     newline: '\n',
     preview: maxRowCount,

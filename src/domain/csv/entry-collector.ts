@@ -15,7 +15,7 @@ import { CellError } from './cell-text';
 import { readCheckIn } from './read-check-in';
 import { readShot, splitShotCells } from './read-shots';
 import { readWeight } from './read-weight';
-import { buildNote, type RowReader } from './row-reader';
+import { buildNote, type ImportRemark, type RowReader } from './row-reader';
 import { isRowMisaligned } from './row-shape';
 
 export type ImportContext = Readonly<{
@@ -24,6 +24,10 @@ export type ImportContext = Readonly<{
   createId: () => string;
 }>;
 
+/** What one row contributes to its day's check-in. */
+type CheckInPart = Pick<CheckIn, 'effects' | 'mood'> &
+  Readonly<{ notes: readonly string[] }>;
+
 /** Gathers the entries of a file row by row. */
 export function createEntryCollector(
   { regimens, now, createId }: ImportContext,
@@ -31,7 +35,7 @@ export function createEntryCollector(
 ) {
   const shots: Shot[] = [];
   const weights: WeightEntry[] = [];
-  const checkInByDate = new Map<LocalDate, CheckIn>();
+  const checkInPartsByDate = new Map<LocalDate, CheckInPart[]>();
 
   function findMedName(localDate: LocalDate): string {
     return findDosageFor(regimens, localDate)?.medName ?? 'Not recorded';
@@ -70,20 +74,9 @@ export function createEntryCollector(
     for (const shot of rowShots)
       shots.push({ id: createId(), ...shot, createdAt: now });
     if (checkIn) {
-      const earlier = checkInByDate.get(checkIn.localDate);
-      checkInByDate.set(checkIn.localDate, {
-        id: earlier?.id ?? createId(),
-        localDate: checkIn.localDate,
-        effects: mergeEffects([
-          ...(earlier?.effects ?? []),
-          ...checkIn.effects,
-        ]),
-        mood: checkIn.mood ?? earlier?.mood ?? null,
-        note: buildNote(
-          [earlier?.note ?? '', reader.readText('dayNote'), note],
-          reader.remarks,
-        ),
-      });
+      const parts = checkInPartsByDate.get(checkIn.localDate) ?? [];
+      parts.push({ ...checkIn, notes: [reader.readText('dayNote'), note] });
+      checkInPartsByDate.set(checkIn.localDate, parts);
     }
     if (weight)
       weights.push({
@@ -99,10 +92,20 @@ export function createEntryCollector(
     return problems;
   }
 
-  function listEntries(): EntryTables {
+  function listEntries(remarks: Set<ImportRemark>): EntryTables {
+    const checkIns = [...checkInPartsByDate].map(([localDate, parts]) => ({
+      id: createId(),
+      localDate,
+      effects: mergeEffects(parts.flatMap(({ effects }) => effects)),
+      mood: parts.findLast(({ mood }) => mood !== null)?.mood ?? null,
+      note: buildNote(
+        parts.flatMap(({ notes }) => notes),
+        remarks,
+      ),
+    }));
     return {
       shots: sortRows('shots', shots),
-      checkIns: sortRows('checkIns', [...checkInByDate.values()]),
+      checkIns: sortRows('checkIns', checkIns),
       weights: sortRows('weights', weights),
     };
   }

@@ -4,7 +4,7 @@ import { CellError, quoteCell, validateCell } from './cell-text';
 
 const MAX_DESCRIPTION_LENGTH = 120;
 
-export function tidyMedName(text: string): string {
+export function normalizeMedName(text: string): string {
   // NFKC has already turned ™ into "TM".
   return text
     .replace(/®|(?<=[a-z])TM\b/g, '')
@@ -23,7 +23,7 @@ export function splitShotDescription(
   if (!amount || secondAmount || followsNumber || /[\d/]/.test(after))
     return null;
   return {
-    medName: tidyMedName(before) || tidyMedName(after),
+    medName: normalizeMedName(before) || normalizeMedName(after),
     doseText: `${amount} mg`,
   };
 }

@@ -8,7 +8,11 @@ import {
   quoteCell,
   validateCell,
 } from './cell-text';
-import { parseDose, splitShotDescription, tidyMedName } from './parse-dose';
+import {
+  parseDose,
+  splitShotDescription,
+  normalizeMedName,
+} from './parse-dose';
 import { parseSite } from './parse-site';
 import { findWeightUnit, isBareNumber } from './parse-weight';
 import { buildNote, type RowReader } from './row-reader';
@@ -23,7 +27,7 @@ type ShotRole =
   'shot' | 'medicine' | 'dose' | 'site' | 'time' | 'taken' | 'shotNote';
 
 /** Returns one shot's part of a cell. */
-export type ShotCells = (role: ShotRole) => string;
+type ShotCells = (role: ShotRole) => string;
 
 export function splitShotCells({
   readValue,
@@ -78,9 +82,9 @@ function readDosage({ layout, readValue }: RowReader, getCell: ShotCells) {
   const isShotCellName =
     /^\D+$/.test(shotCell) && !TAKEN_PATTERN.test(shotCell);
   const medName =
-    (medicineDescription?.medName ?? tidyMedName(medicineCell)) ||
+    (medicineDescription?.medName ?? normalizeMedName(medicineCell)) ||
     description?.medName ||
-    (isShotCellName ? tidyMedName(shotCell) : '');
+    (isShotCellName ? normalizeMedName(shotCell) : '');
   return { doseMcg, medName };
 }
 

@@ -26,7 +26,7 @@ export const IMPORT_REMARKS = {
 
 export type ImportRemark = keyof typeof IMPORT_REMARKS;
 
-export type ReadContext = Readonly<{
+type ReadContext = Readonly<{
   layout: CsvLayout;
   dateOrder: DateOrder;
   now: Instant;

@@ -54,6 +54,10 @@ test.each([
     'dateTime,Trend (kg),Target weight (kg),Recorded (kg)\n2026-03-31 07:00,94,80,93.5',
   ],
   [
+    'an average in brackets before the weight',
+    'Date,Weight (7-day average),Weight (kg)\n2026-03-31,94,93.5',
+  ],
+  [
     'a second table below',
     'Body\nDate,Weight (kg)\n2026-03-31,93.5\n\nSleep\nDate,Minutes\n2026-03-30,380',
   ],
@@ -160,6 +164,18 @@ test("translated headers in Shotsy's layout are known by unit and values", async
       },
     ],
   });
+});
+
+test('rows of one day merge into one check-in', async () => {
+  expect(
+    (
+      await previewText(
+        'Date,Symptom,Note\n2026-03-31,mild nausea,Morning\n2026-03-31,severe nausea,Evening',
+      )
+    ).checkIns,
+  ).toMatchObject([
+    { effects: [{ type: 'nausea', severity: 3 }], note: 'Morning · Evening' },
+  ]);
 });
 
 test('dates that prove both orders raise the question', async () => {
