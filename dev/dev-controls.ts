@@ -25,10 +25,10 @@ function waitForRender(): Promise<void> {
 
 /** The dev panel's controls. Browser tests and benchmarks reach them as `globalThis.sennightDev`. */
 export function createDevControls(runtime: Runtime, standIns: StandIns) {
-  const { clock, push, billing, files, health, widget } = standIns;
+  const { clock, push, billing, files, health } = standIns;
 
   /** Runs what a return to the foreground runs, and waits for it. */
-  async function refresh(): Promise<void> {
+  async function simulateForeground(): Promise<void> {
     runtime.handleForeground();
     await runtime.waitUntilIdle();
   }
@@ -53,32 +53,32 @@ export function createDevControls(runtime: Runtime, standIns: StandIns) {
 
   return {
     standIns,
-    refresh,
+    simulateForeground,
     start,
     sample: (years: number, seed?: number) =>
       start(generateSampleLog(years, clock.now(), seed)),
 
-    async reset(): Promise<void> {
+    async resetApp(): Promise<void> {
       push.state.setState({ permission: 'requestable' });
       await runtime.writer.eraseLogbook();
-      await refresh();
+      await simulateForeground();
     },
 
     setPro(proState: ProState): Promise<void> {
       billing.setProState(proState);
-      return refresh();
+      return simulateForeground();
     },
 
     advanceClock(durationMs: number): Promise<void> {
       clock.state.setState(({ offsetMs }) => ({
         offsetMs: offsetMs + durationMs,
       }));
-      return refresh();
+      return simulateForeground();
     },
 
     fillHealthStore(dayCount: number, seed?: number): Promise<void> {
       health.state.setState(generateHealthData(dayCount, clock.now(), seed));
-      return refresh();
+      return simulateForeground();
     },
 
     reminders: () =>
@@ -97,6 +97,5 @@ export function createDevControls(runtime: Runtime, standIns: StandIns) {
         return sharedFile && { name: sharedFile.name, text: sharedFile.text };
       }),
     getLogbook: () => readWhenIdle(() => runtime.store.getState().logbook),
-    getWidgetPayload: () => readWhenIdle(() => widget.state.getState().payload),
   };
 }

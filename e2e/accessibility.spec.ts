@@ -4,7 +4,7 @@ import axe from 'axe-core';
 import { MIN_TARGET_SIZE } from '@/ui/theme';
 
 import { test } from './support/fixtures';
-import { tourScreens } from './support/screen-tour';
+import { visitAllScreens } from './support/visit-all-screens';
 
 const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -19,7 +19,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.addInitScript(axe.source);
     await app.launch();
 
-    await tourScreens(app, async (screenName) => {
+    await visitAllScreens(app, async (screenName) => {
       const violations = await page.evaluate(async (runOnly) => {
         const results = await (
           globalThis as unknown as { axe: typeof axe }
@@ -113,7 +113,7 @@ for (const { name, width, height, fontScale } of [
     );
     await app.launch();
 
-    await tourScreens(app, async (screenName) => {
+    await visitAllScreens(app, async (screenName) => {
       expect
         .soft(
           await page.evaluate(listLayoutProblems, MIN_TARGET_SIZE),

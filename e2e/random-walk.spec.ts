@@ -139,7 +139,7 @@ test(`a walk of ${STEP_COUNT} steps from seed ${SEED} loses nothing and stays co
       await session.send('Emulation.setTimezoneOverride', {
         timezoneId: process.env.TZ,
       });
-      await page.evaluate(() => sennightDev.refresh());
+      await page.evaluate(() => sennightDev.simulateForeground());
     },
     'clock jump': () =>
       page.evaluate(
@@ -169,7 +169,7 @@ test(`a walk of ${STEP_COUNT} steps from seed ${SEED} loses nothing and stays co
           });
           files.state.setState({ isFailing: failure === 'files' });
           databaseFaults.setState({ isFailing: failure === 'database' });
-          return sennightDev.refresh();
+          return sennightDev.simulateForeground();
         },
         random.pickItem([
           'none',

@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 
 import type { SqlDriver } from '@/infrastructure/database/sql-driver';
 
-export type NodeSqlDriver = SqlDriver & {
+type NodeSqlDriver = SqlDriver & {
   readonly filePath: string;
   /** Runs before each statement. Throw from it to simulate a failing statement. */
   onStatement?: (sql: string) => void;

@@ -14,7 +14,7 @@ import { createMemoryState } from '@dev/stand-ins/state-factory';
 import { createNodeSqlDriver } from './node-sql-driver';
 
 /** A Thursday. */
-export const DEFAULT_NOW = '2027-01-07T12:00';
+const DEFAULT_NOW = '2027-01-07T12:00';
 
 export const TEST_LOCALE: Locale = {
   languageTag: 'en-GB',

@@ -16,7 +16,7 @@ import { PRO_STATES, STORE_BEHAVIORS } from '../stand-ins/fake-billing';
 const CLOCK_STEPS = { '+1 h': HOUR_MS, '+1 d': DAY_MS, '+1 wk': 7 * DAY_MS };
 
 export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
-  const { refresh, standIns } = controls;
+  const { simulateForeground, standIns } = controls;
   const { clock, push, billing, health, deviceLock, files, links, telemetry } =
     standIns;
   const { offsetMs } = useStore(clock.state);
@@ -46,7 +46,7 @@ export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
               onClick={() => controls.sample(years)}
             />
           ))}
-          <PanelButton label="Fresh install" onClick={controls.reset} />
+          <PanelButton label="Fresh install" onClick={controls.resetApp} />
         </PanelSection>
 
         <PanelSection title="Clock">
@@ -69,7 +69,7 @@ export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
             state={push.state}
             field="permission"
             options={['requestable', 'granted', 'denied']}
-            onChange={refresh}
+            onChange={simulateForeground}
           />
           <StateSelect
             state={push.state}
@@ -80,7 +80,7 @@ export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
             state={push.state}
             field="isFailing"
             options={[false, true]}
-            onChange={refresh}
+            onChange={simulateForeground}
           />
           <PanelButton
             label="Tap the notification"
@@ -117,13 +117,13 @@ export function DevPanel({ controls }: Readonly<{ controls: DevControls }>) {
             state={health.state}
             field="access"
             options={['granted', 'denied', 'unavailable']}
-            onChange={refresh}
+            onChange={simulateForeground}
           />
           <StateSelect
             state={health.state}
             field="failingRead"
             options={['none', 'weights', 'steps']}
-            onChange={refresh}
+            onChange={simulateForeground}
           />
           <PanelButton
             label="Fill 90 d"

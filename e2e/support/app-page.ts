@@ -4,7 +4,7 @@ import type { LogbookSeed } from '@dev/samples/logbook-seed';
 
 type Role = Parameters<Page['getByRole']>[0];
 
-export const BASE_SEED: LogbookSeed = {
+const BASE_SEED: LogbookSeed = {
   medName: 'semaglutide',
   doseMg: 0.5,
   shotWeekday: 1,

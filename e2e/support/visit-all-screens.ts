@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/time/local-date';
 import type { AppPage } from './app-page';
 
 /** Visits every screen and its main states, and calls `inspectScreen` on each. */
-export async function tourScreens(
+export async function visitAllScreens(
   app: AppPage,
   inspectScreen: (name: string) => Promise<void>,
 ): Promise<void> {

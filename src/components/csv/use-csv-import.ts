@@ -25,7 +25,7 @@ type ImportDraft = Readonly<{
   preview?: Readonly<{ contents: CsvContents; newEntries: EntryTables }>;
 }>;
 
-async function paintProgress(
+async function reportProgressAndYield(
   reportProgress: ProgressReporter,
   fraction: number,
 ): Promise<void> {
@@ -54,7 +54,7 @@ export function useCsvImport() {
       createId: services.random.createId,
     };
     const contents = await readCsvContents(file, answers, context, (fraction) =>
-      paintProgress(reportProgress, fraction),
+      reportProgressAndYield(reportProgress, fraction),
     );
     setDraft({
       fileName,
@@ -74,7 +74,7 @@ export function useCsvImport() {
       setDraft(null);
       if (result.status === 'too-large')
         throw new InputError(CSV_MESSAGES.tooLarge);
-      await paintProgress(reportProgress, 0);
+      await reportProgressAndYield(reportProgress, 0);
       await readDraft(
         { fileName: result.name, file: openCsv(result.bytes), answers: {} },
         reportProgress,

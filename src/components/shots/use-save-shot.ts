@@ -93,7 +93,10 @@ export function useSaveShot(
     draft: ShotDraft,
     undoSave: Action,
   ): Promise<void> {
-    const askers: Record<FollowUpQuestion, typeof askToUpdateRegimen> = {
+    const askFunctionByQuestion: Record<
+      FollowUpQuestion,
+      typeof askToUpdateRegimen
+    > = {
       'update-regimen': askToUpdateRegimen,
       'move-shot-day': askToMoveShotDay,
     };
@@ -103,7 +106,7 @@ export function useSaveShot(
       draft.id,
       editedShot,
     )) {
-      const action = await askers[question](draft);
+      const action = await askFunctionByQuestion[question](draft);
       if (action) undoActions.push(await writer.dispatch(action));
     }
     showUndoToast('Shot saved', undoActions);

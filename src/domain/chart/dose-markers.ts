@@ -12,7 +12,7 @@ const CHARACTER_WIDTH = 6.6;
 const LABEL_GAP = 6;
 const MAX_NAME_LENGTH = 14;
 
-export type DoseMarker = Readonly<{
+type DoseMarker = Readonly<{
   x: number;
   /** Null when changes are too close together to label them all. `x` is the centre and `y` the baseline. */
   label: Readonly<{ text: string; x: number; y: number }> | null;

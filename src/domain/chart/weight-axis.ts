@@ -12,7 +12,7 @@ const MAX_INTERVAL_COUNT = 5;
 /** Keeps ordinary day-to-day variation from filling the chart. */
 const MIN_SPAN_KG = 3;
 
-export type WeightAxis = Readonly<{
+type WeightAxis = Readonly<{
   ticks: readonly Readonly<{ y: number; label: string }>[];
   toY(kg: number): number;
 }>;

@@ -11,12 +11,12 @@ import type { Settings } from './settings';
 import { compareRows, getRowKey, sortRows, TABLE_NAMES } from './table-order';
 
 /** `remove` lists primary keys and applies first; `put` then inserts or replaces by key. */
-export type TableChange<Row> = Readonly<{
+type TableChange<Row> = Readonly<{
   put?: readonly Row[];
   remove?: readonly string[];
 }>;
 
-export type TableChanges = {
+type TableChanges = {
   readonly [Name in TableName]?: TableChange<RowByTable[Name]>;
 };
 

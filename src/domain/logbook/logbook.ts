@@ -54,7 +54,7 @@ export type WeightEntry = EntryZone &
   }>;
 
 /** Tombstone that keeps a sync from importing a deleted health sample again. */
-export type DeletedHealthSample = Readonly<{
+type DeletedHealthSample = Readonly<{
   healthUuid: string;
   /** Identifies another app's copy of the same weighing. */
   measuredAt: Instant;

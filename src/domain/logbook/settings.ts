@@ -16,7 +16,7 @@ export type ScheduleSettings = Readonly<{
 }>;
 
 /** Settings that belong to one phone. A transfer import resets them. */
-export type DeviceSettings = Readonly<{
+type DeviceSettings = Readonly<{
   notifId: string | null;
   healthSync: boolean;
   appLock: boolean;
@@ -27,7 +27,7 @@ export type DeviceSettings = Readonly<{
 }>;
 
 /** Settings that travel in a transfer file. */
-export type PortableSettings = ScheduleSettings &
+type PortableSettings = ScheduleSettings &
   Readonly<{
     /** Equals the active regimen's `medName`. */
     medName: string;

@@ -6,7 +6,7 @@ export type TextFile = Readonly<{
   text: string;
 }>;
 
-export type PickResult =
+type PickResult =
   | Readonly<{ status: 'cancelled' }>
   | Readonly<{ status: 'too-large' }>
   | Readonly<{ status: 'picked'; name: string; bytes: Uint8Array }>;

@@ -3,8 +3,8 @@ import type { PrintJob } from '@/domain/ports/printer';
 import { buildHtml, type Html } from './html';
 
 // Every length is in points. The layout code and the style sheet share these.
-export const PAGE_MARGIN = 36;
-export const FOOTER_HEIGHT = 30;
+const PAGE_MARGIN = 36;
+const FOOTER_HEIGHT = 30;
 export const FONT_SIZE = 9;
 export const LINE_HEIGHT = 12;
 export const ROW_PADDING = 5;
@@ -13,7 +13,7 @@ export const SECTION_TITLE_HEIGHT = 32;
 export const COLUMN_GAP = 16;
 
 /** A page box as tall as the paper can round up and spill onto a blank page. */
-const PAGE_HEIGHT_SLACK = 8;
+const PAGE_HEIGHT_TOLERANCE = 8;
 
 const LETTER_REGIONS = [
   'US',
@@ -47,7 +47,7 @@ export function getPageSize(regionCode: string | null): PageSize {
 export function getContentSize({ width, height }: PageSize): PageSize {
   return {
     width: width - 2 * PAGE_MARGIN,
-    height: height - PAGE_HEIGHT_SLACK - 1.5 * PAGE_MARGIN - FOOTER_HEIGHT,
+    height: height - PAGE_HEIGHT_TOLERANCE - 1.5 * PAGE_MARGIN - FOOTER_HEIGHT,
   };
 }
 

@@ -72,12 +72,12 @@ function layOutPages(
   formatter: DateFormatter,
 ): Block[][] {
   const { width } = size;
-  const opening = [
+  const leadingBlocks = [
     renderHeader(content, width, formatter),
     renderKeyFigures(content, width, formatter),
     renderWeightChart(content.weightSeries, width, formatter),
   ];
-  const freeHeight = size.height - sumHeights(opening);
+  const freeHeight = size.height - sumHeights(leadingBlocks);
 
   const questionTable = buildQuestionTable(content);
   const questions =
@@ -89,7 +89,7 @@ function layOutPages(
   );
 
   const firstPage = [
-    ...opening,
+    ...leadingBlocks,
     summaries.block,
     questions?.block ?? null,
   ].filter((block) => block !== null);

@@ -46,7 +46,7 @@ function estimateRowHeight(
 
 function renderTable(
   { title, subtitle, columns, rows }: Table,
-  isCutShort: boolean,
+  isTruncated: boolean,
 ): Html {
   const headings = columns.map(
     ({ heading, share }) =>
@@ -56,7 +56,7 @@ function renderTable(
     (cells) =>
       buildHtml`<tr>${cells.map((cell) => buildHtml`<td dir="auto">${cell}</td>`)}</tr>\n`,
   );
-  const continuation = isCutShort
+  const continuation = isTruncated
     ? buildHtml`<p class="soft">Continues on a later page.</p>`
     : '';
   return buildHtml`${renderSectionTitle(title, subtitle)}<table><thead><tr>${headings}</tr></thead><tbody>${body}</tbody></table>${continuation}`;
@@ -86,16 +86,16 @@ export function layOutTable(
   }
 
   if (rowCount === 0) return { block: null, remainder: table };
-  const isCutShort = rowCount < table.rows.length;
+  const isTruncated = rowCount < table.rows.length;
   return {
     block: {
       html: renderTable(
         { ...table, rows: table.rows.slice(0, rowCount) },
-        isCutShort,
+        isTruncated,
       ),
       height,
     },
-    remainder: isCutShort
+    remainder: isTruncated
       ? { ...table, subtitle: 'continued', rows: table.rows.slice(rowCount) }
       : null,
   };

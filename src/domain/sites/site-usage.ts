@@ -5,7 +5,7 @@ import type { LocalDate } from '@/domain/time/local-date';
 import { SITE_IDS, type SiteId } from './sites';
 
 /** Has no entry for a site that was never used. */
-export type LastShotBySite = ReadonlyMap<SiteId, Shot>;
+type LastShotBySite = ReadonlyMap<SiteId, Shot>;
 
 export function findLastShotBySite(shots: readonly Shot[]): LastShotBySite {
   const lastShots = new Map<SiteId, Shot>();

@@ -26,7 +26,7 @@ export function toEpochDay(localDate: LocalDate): number {
   return Date.parse(localDate) / DAY_MS;
 }
 
-export function fromEpochDay(epochDay: number): LocalDate {
+function fromEpochDay(epochDay: number): LocalDate {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 

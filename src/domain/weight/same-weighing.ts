@@ -8,7 +8,7 @@ const WEIGHT_TOLERANCE_KG = 0.06;
 
 type Weighing = Pick<WeightEntry, 'measuredAt' | 'kg'>;
 
-export function isSameWeight(firstKg: number, secondKg: number): boolean {
+function isSameWeight(firstKg: number, secondKg: number): boolean {
   return Math.abs(firstKg - secondKg) <= WEIGHT_TOLERANCE_KG;
 }
 

@@ -18,7 +18,7 @@ import type { WidgetPayload } from './widget-payload';
 /** WidgetKit renders every entry ahead of time. This covers a 10-day countdown and 60 overdue days. */
 const MAX_COUNTDOWN_ENTRIES = 300;
 
-export type WidgetTimelineEntry = Readonly<{
+type WidgetTimelineEntry = Readonly<{
   at: Instant;
   content: WidgetContent;
 }>;

@@ -31,11 +31,11 @@ async function openDatabase(driver: SqlDriver): Promise<SqlConnection> {
 }
 
 export function createSqliteStorage(driver: SqlDriver): LogbookStorage {
-  let openConnection: SqlConnection | undefined;
+  let cachedConnection: SqlConnection | undefined;
 
   async function getConnection(): Promise<SqlConnection> {
-    openConnection ??= await openDatabase(driver);
-    return openConnection;
+    cachedConnection ??= await openDatabase(driver);
+    return cachedConnection;
   }
 
   async function runInTransaction(
@@ -77,8 +77,8 @@ export function createSqliteStorage(driver: SqlDriver): LogbookStorage {
       }),
 
     async discardUnreadable() {
-      await openConnection?.closeAsync();
-      openConnection = undefined;
+      await cachedConnection?.closeAsync();
+      cachedConnection = undefined;
       await driver.deleteDatabase();
     },
   };

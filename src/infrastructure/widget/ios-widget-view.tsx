@@ -18,7 +18,7 @@ export type IosWidgetColors = Pick<
 >;
 
 /** Every field is absent when iOS draws the placeholder. */
-export type IosWidgetProps = Partial<
+type IosWidgetProps = Partial<
   WidgetContent & Readonly<{ light: IosWidgetColors; dark: IosWidgetColors }>
 >;
 

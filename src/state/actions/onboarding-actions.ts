@@ -7,7 +7,7 @@ import type { WeightUnit } from '@/domain/weight/weight-units';
 
 import type { Action } from './action';
 
-export type OnboardingAnswers = Readonly<{
+type OnboardingAnswers = Readonly<{
   dosage: Dosage;
   slot: WeeklySlot;
   weightUnit: WeightUnit;

@@ -1,4 +1,4 @@
-export type CoalescedTask = Readonly<{
+type CoalescedTask = Readonly<{
   /** Resolves after a run that started after this call. */
   requestRun(): Promise<void>;
   waitUntilIdle(): Promise<void>;

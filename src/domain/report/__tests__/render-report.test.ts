@@ -97,7 +97,7 @@ test('each of the four sections of an empty range says so', () => {
 
 test('typed markup stays text in every field', () => {
   const markup = '"><script>';
-  const hostileLogbook = buildLogbook({
+  const markupLogbook = buildLogbook({
     regimens: [
       buildRegimen('2026-11-01', { endedOn: '2026-12-10' }),
       buildRegimen('2026-12-10', { medName: markup }),
@@ -111,7 +111,7 @@ test('typed markup stays text in every field', () => {
       }),
     ],
   });
-  const { html } = renderJob(hostileLogbook, {
+  const { html } = renderJob(markupLogbook, {
     includesNotes: true,
     reportName: markup,
     reportQuestions: markup,
