@@ -1,21 +1,16 @@
-import { useState, type ReactNode } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
 
-type FadeOnChangeProps = Readonly<{
-  value: string | number;
-  children: ReactNode;
-}>;
+import { FadingView } from './animations';
+import { useHasChanged } from './use-has-changed';
 
-/**
- * Fades `children` in each time `value` changes, unless motion is reduced. The
- * first render is not animated, so launch does not wait for Reanimated to load.
- */
-export function FadeOnChange({ value, children }: FadeOnChangeProps) {
-  const [initialValue] = useState(value);
-  if (value === initialValue) return children;
-  return (
-    <Animated.View key={value} entering={FadeIn.duration(500)}>
-      {children}
-    </Animated.View>
+/** Fades `children` in each time `value` changes, but not at mount. */
+export function FadeOnChange({
+  value,
+  children,
+}: Readonly<{ value: number; children: ReactNode }>) {
+  return useHasChanged(value) ? (
+    <FadingView key={value}>{children}</FadingView>
+  ) : (
+    children
   );
 }

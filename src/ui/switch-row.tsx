@@ -1,13 +1,9 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
+import { SlidingView } from './animations';
 import { ListRow, type ListRowProps } from './list-row';
 import { radii } from './theme';
+import { useHasChanged } from './use-has-changed';
 import { createThemedStyles } from './use-theme';
 
 const THUMB_SIZE = 24;
@@ -17,26 +13,10 @@ const TRACK_PADDING = 3;
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'detail' | 'icon'> &
   Readonly<{ isOn: boolean; onChange: (isOn: boolean) => void }>;
 
-/** Mounts at the opposite end and slides to `offset`. */
-function SlidingThumb({ offset }: Readonly<{ offset: number }>) {
-  const styles = useStyles();
-  const position = useSharedValue(THUMB_TRAVEL - offset);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: position.get() }],
-  }));
-  useEffect(() => {
-    position.set(withTiming(offset, { duration: 150 }));
-  }, [position, offset]);
-  return <Animated.View style={[styles.thumb, positionStyle]} />;
-}
-
 /** The whole row is the switch. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
-  // The thumb is static until the first change, so that opening a screen does not load Reanimated.
-  const [wasInitiallyOn] = useState(isOn);
-  const [hasChanged, setHasChanged] = useState(false);
-  if (isOn !== wasInitiallyOn && !hasChanged) setHasChanged(true);
+  const hasChanged = useHasChanged(isOn);
   const offset = isOn ? THUMB_TRAVEL : 0;
   return (
     <ListRow
@@ -47,7 +27,9 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       indicator={
         <View style={[styles.track, isOn && styles.trackOn]}>
           {hasChanged ? (
-            <SlidingThumb offset={offset} />
+            <SlidingView initialOffset={THUMB_TRAVEL - offset} offset={offset}>
+              <View style={styles.thumb} />
+            </SlidingView>
           ) : (
             <View style={[styles.thumb, { marginLeft: offset }]} />
           )}
