@@ -107,6 +107,7 @@ export async function createTestDevice({
 /** Starts the app without its screens. */
 export async function startTestRuntime(device: TestDevice) {
   const runtime = startRuntime(device, await device.storage.loadRecent());
+  await runtime.finishLaunch();
   await runtime.waitUntilIdle();
   return runtime;
 }

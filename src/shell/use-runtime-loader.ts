@@ -31,19 +31,28 @@ export function useRuntimeLoader(
       if (result.status === 'rejected') throw result.reason;
       runtime = startRuntime(services, result.value);
       setLoadState({ status: 'ready', runtime });
-      await runtime.writer.waitUntilLoaded();
-      onLoaded?.(runtime);
     }
 
-    loadRuntime().catch((error: unknown) => {
-      runtime?.stop();
-      setLoadState({ status: 'failed', error });
-    });
+    loadRuntime().catch((error: unknown) =>
+      setLoadState({ status: 'failed', error }),
+    );
     return () => {
       isCancelled = true;
       runtime?.stop();
     };
-  }, [services, attemptCount, onLoaded]);
+  }, [services, attemptCount]);
+
+  useEffect(() => {
+    if (loadState.status !== 'ready') return;
+    const { runtime } = loadState;
+    runtime.finishLaunch().then(
+      () => onLoaded?.(runtime),
+      (error: unknown) => {
+        runtime.stop();
+        setLoadState({ status: 'failed', error });
+      },
+    );
+  }, [loadState, onLoaded]);
 
   return loadState;
 }

@@ -15,7 +15,7 @@ export type HealthStatus =
 export type AppState = Readonly<{
   /** A read-only copy of the database. Only the logbook writer replaces it. */
   logbook: Logbook;
-  /** False for the moment after launch in which `logbook` holds only recent daily entries. */
+  /** False for the moment after launch in which `logbook` holds only the latest entries. */
   isFullyLoaded: boolean;
   /** Advances each minute, on each write and on each return to the foreground. */
   now: Instant;

@@ -16,16 +16,22 @@ export function createLogbookWriter(
   { storage, clock, random }: Services,
   store: AppStore,
 ) {
-  const fullLoad = storage
-    .load()
-    .then((logbook) => store.setState({ logbook, isFullyLoaded: true }));
-  let queueTail: Promise<unknown> = fullLoad.catch(() => undefined);
+  let fullLoad: Promise<void> | undefined;
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  /** Replaces the store's recent rows with the whole logbook, once. */
+  function loadFully(): Promise<void> {
+    fullLoad ??= storage
+      .load()
+      .then((logbook) => store.setState({ logbook, isFullyLoaded: true }));
+    return fullLoad;
+  }
 
   function enqueueTask<Result>(
     task: (logbook: Logbook) => Promise<Result>,
   ): Promise<Result> {
     // No task ever sees a partial logbook: after a failed load, every one rejects.
-    const result = Promise.all([fullLoad, queueTail]).then(() =>
+    const result = Promise.all([loadFully(), queueTail]).then(() =>
       task(store.getState().logbook),
     );
     // The caller receives the rejection; the queue goes on.
@@ -38,8 +44,7 @@ export function createLogbookWriter(
   }
 
   return {
-    /** Rejects when the rest of the logbook cannot be read. */
-    waitUntilLoaded: (): Promise<void> => fullLoad,
+    loadFully,
 
     /** Resolves with the action that undoes `action`. */
     dispatch: (action: Action): Promise<Action> =>

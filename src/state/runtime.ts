@@ -17,7 +17,7 @@ const TEMPORARY_FILE_LIFETIME_MS = HOUR_MS;
 
 export type Runtime = ReturnType<typeof startRuntime>;
 
-/** Creates the store around `recentLogbook`, loads the rest, and starts the routines that keep it current. */
+/** Creates the store around `recentLogbook` and starts the routines that keep it current. */
 export function startRuntime(services: Services, recentLogbook: Logbook) {
   const store = createAppStore(recentLogbook, services.clock.now());
   const writer = createLogbookWriter(services, store);
@@ -48,11 +48,15 @@ export function startRuntime(services: Services, recentLogbook: Logbook) {
   const unsubscribeFromLifecycle = services.lifecycle.subscribe((state) => {
     if (state === 'active') handleForeground();
   });
-  handleForeground();
-  trackEvent({ name: 'app_opened' });
-
   return {
     ...context,
+
+    /** Call once the first frame is up. Rejects when the rest of the logbook cannot be read. */
+    async finishLaunch(): Promise<void> {
+      await writer.loadFully();
+      handleForeground();
+      trackEvent({ name: 'app_opened' });
+    },
     handleForeground,
     syncDevice: deviceSync.requestRun,
     appLock,

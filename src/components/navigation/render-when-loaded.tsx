@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useAppState } from '@/state/views/use-runtime';
 
-/** These read no daily entry but the latest, so they can render while the rest loads. */
-const LAUNCH_ROUTES = ['(tabs)', 'index', 'log-shot'];
+/** Home reads only the latest entries, so it can render while the rest loads. */
+const LAUNCH_ROUTES = ['(tabs)', 'index'];
 
 function FullLogbookGate({ children }: Readonly<{ children: ReactNode }>) {
   return useAppState((state) => state.isFullyLoaded) && children;

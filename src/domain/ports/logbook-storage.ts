@@ -12,7 +12,7 @@ export class NewerDatabaseError extends Error {}
 export interface LogbookStorage {
   /** Opens and migrates the database if needed. A failure never resets it. */
   load(): Promise<Logbook>;
-  /** Like `load`, but with only the newest rows of the daily tables: enough for Home. */
+  /** Like `load`, but with only the latest entries: enough for Home. */
   loadRecent(): Promise<Logbook>;
   /** One transaction. */
   write(changes: StoredChanges): Promise<void>;

@@ -11,12 +11,14 @@ import {
 
 type ReadScope = 'all' | 'recent';
 
-const DAILY_TABLES: readonly SqlTableName[] = [
-  'checkIns',
-  'weights',
-  'stepDays',
-];
-const RECENT_ROW_COUNT = 7;
+/** What Home needs of the tables that grow. Travel can date two check-ins after today's. */
+const RECENT_ROW_FILTERS: Partial<Record<SqlTableName, string>> = {
+  shots: 'takenAt IN (SELECT max(takenAt) FROM shots GROUP BY siteId)',
+  weights: 'measuredAt = (SELECT max(measuredAt) FROM weights)',
+  checkIns:
+    'localDate IN (SELECT localDate FROM checkIns ORDER BY localDate DESC LIMIT 3)',
+  stepDays: 'FALSE',
+};
 
 function buildJsonExpression(column: string, type: ColumnType): string {
   switch (type) {
@@ -32,23 +34,14 @@ function buildJsonExpression(column: string, type: ColumnType): string {
   }
 }
 
-function buildRowQuery(name: SqlTableName, scope: ReadScope): string {
-  const { orderBy } = TABLE_DEFINITIONS[name];
-  const descendingOrder = orderBy.map((column) => `${column} DESC`).join(', ');
-  const source =
-    scope === 'recent' && DAILY_TABLES.includes(name)
-      ? `(SELECT * FROM ${name} ORDER BY ${descendingOrder} LIMIT ${RECENT_ROW_COUNT})`
-      : name;
-  return `SELECT * FROM ${source} ORDER BY ${orderBy.join(', ')}`;
-}
-
 function buildTableQuery(name: SqlTableName, scope: ReadScope): string {
-  const { columns } = TABLE_DEFINITIONS[name];
+  const { columns, orderBy } = TABLE_DEFINITIONS[name];
+  const filter = (scope === 'recent' && RECENT_ROW_FILTERS[name]) || 'TRUE';
   const fields = Object.entries(columns).map(
     ([column, type]) => `'${column}', ${buildJsonExpression(column, type)}`,
   );
   return `(SELECT json_group_array(json_object(${fields.join(', ')}))
-    FROM (${buildRowQuery(name, scope)})) AS ${name}`;
+    FROM (SELECT * FROM ${name} WHERE ${filter} ORDER BY ${orderBy.join(', ')})) AS ${name}`;
 }
 
 /**

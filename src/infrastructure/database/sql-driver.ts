@@ -14,6 +14,21 @@ export interface SqlDriver {
   deleteDatabase(): Promise<void>;
 }
 
+/** Starts the first connection now, so that it opens while JavaScript is still loading the app. */
+export function openEagerly(driver: SqlDriver): SqlDriver {
+  let firstConnection: Promise<SqlConnection> | null = driver.openConnection();
+  // The first caller of openConnection receives the rejection.
+  firstConnection.catch(() => undefined);
+  return {
+    ...driver,
+    openConnection() {
+      const connection = firstConnection ?? driver.openConnection();
+      firstConnection = null;
+      return connection;
+    },
+  };
+}
+
 export async function runTransaction(
   connection: SqlConnection,
   task: () => Promise<void>,

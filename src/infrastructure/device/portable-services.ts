@@ -9,7 +9,10 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Haptics, Lifecycle, Locale, Random } from '@/domain/ports/device';
-import type { SqlDriver } from '@/infrastructure/database/sql-driver';
+import {
+  openEagerly,
+  type SqlDriver,
+} from '@/infrastructure/database/sql-driver';
 import { createSqliteStorage } from '@/infrastructure/database/sqlite-storage';
 
 function readLocale(): Locale {
@@ -49,7 +52,7 @@ export function createPortableServices(sqlDriver: SqlDriver) {
     appVersion: Constants.expoConfig?.version ?? '',
     locale: readLocale(),
     clock: { now: () => Date.now() },
-    storage: createSqliteStorage(sqlDriver),
+    storage: createSqliteStorage(openEagerly(sqlDriver)),
     random,
     lifecycle,
     haptics,

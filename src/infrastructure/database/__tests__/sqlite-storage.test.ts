@@ -44,6 +44,26 @@ test('every weight typed in pounds loads as the same double', async () => {
   ).toEqual([]);
 });
 
+test('a recent load holds the last shot of each site and the latest weight', async () => {
+  const { storage } = openStorage();
+  const shots = [
+    buildShot('2020-01-06T09:00'),
+    buildShot('2021-01-04T09:00', { siteId: 'thigh_right' }),
+    buildShot('2026-12-28T09:00'),
+    buildShot('2027-01-04T09:00', { siteId: null }),
+  ];
+  const weights = [
+    buildWeight('2027-01-01T07:00', 91),
+    buildWeight('2027-01-02T07:00', 90),
+  ];
+  await storage.replace(buildLogbook({ shots, weights }));
+
+  expect(await storage.loadRecent()).toMatchObject({
+    shots: shots.slice(1),
+    weights: weights.slice(1),
+  });
+});
+
 test('a replacement that fails at any statement changes nothing', async () => {
   const { driver, storage } = openStorage();
   const original = buildLogbook({ shots: [buildShot('2027-01-04T09:00')] });
