@@ -13,10 +13,11 @@ import { writeChanges } from './write-changes';
 
 /**
  * The default rollback journal is kept on purpose: it is deleted at each commit,
- * whereas a write-ahead log would keep deleted rows readable.
+ * whereas a write-ahead log would keep deleted rows readable. A 16 MB cache
+ * holds a whole restore, which otherwise syncs the journal at every spill.
  */
 const CONNECTION_PRAGMAS =
-  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -16000;';
 
 async function openDatabase(driver: SqlDriver): Promise<SqlConnection> {
   const connection = await driver.openConnection();
