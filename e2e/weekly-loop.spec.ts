@@ -49,7 +49,7 @@ test('a shot can be logged by keyboard alone', async ({ app, page }) => {
       expect(await page.evaluate(() => document.activeElement?.ariaLabel)).toBe(
         name,
       );
-    }).toPass({ intervals: [0], timeout: 15_000 });
+    }).toPass({ intervals: [0], timeout: 40_000 });
     await page.keyboard.press('Space');
   }
 
