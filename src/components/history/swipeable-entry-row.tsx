@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -24,9 +24,9 @@ export function SwipeableEntryRow({ entry }: Readonly<{ entry: Entry }>) {
   const { runWithUndo } = useActions();
   const swipeable = useRef<SwipeableMethods>(null);
   // The buttons exist only while revealed, so that a screen reader does not stop on hidden ones.
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [entry.id], () =>
-    swipeable.current?.reset(),
-  );
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [entry.id]);
+  // The list reuses this row for other entries.
+  useLayoutEffect(() => swipeable.current?.reset(), [entry.id]);
 
   function editEntry(): void {
     swipeable.current?.close();
