@@ -41,7 +41,7 @@ function buildTableQuery(name: SqlTableName, scope: ReadScope): string {
     ([column, type]) => `'${column}', ${buildJsonExpression(column, type)}`,
   );
   return `(SELECT json_group_array(json_object(${fields.join(', ')}))
-    FROM (SELECT * FROM ${name} WHERE ${filter} ORDER BY ${orderBy.join(', ')})) AS ${name}`;
+    FROM (SELECT * FROM ${name} WHERE ${filter} ORDER BY ${orderBy})) AS ${name}`;
 }
 
 /**

@@ -13,7 +13,7 @@ export type SqlTableName = keyof RowBySqlTable;
 
 type TableDefinition<Row> = Readonly<{
   primaryKey: string;
-  orderBy: readonly string[];
+  orderBy: string;
   columns: Readonly<Record<keyof Row, ColumnType>>;
 }>;
 
@@ -23,7 +23,7 @@ export const TABLE_DEFINITIONS: {
 } = {
   settings: {
     primaryKey: 'id',
-    orderBy: ['id'],
+    orderBy: 'id',
     columns: {
       medName: 'text',
       shotWeekday: 'integer',
@@ -49,7 +49,7 @@ export const TABLE_DEFINITIONS: {
   },
   entitlement: {
     primaryKey: 'id',
-    orderBy: ['id'],
+    orderBy: 'id',
     columns: {
       pro: 'boolean',
       expiresAt: 'integer',
@@ -59,7 +59,7 @@ export const TABLE_DEFINITIONS: {
   },
   regimens: {
     primaryKey: 'id',
-    orderBy: ['startedOn'],
+    orderBy: 'startedOn',
     columns: {
       id: 'text',
       medName: 'text',
@@ -70,7 +70,7 @@ export const TABLE_DEFINITIONS: {
   },
   shots: {
     primaryKey: 'id',
-    orderBy: ['takenAt', 'id'],
+    orderBy: 'takenAt, id',
     columns: {
       id: 'text',
       takenAt: 'integer',
@@ -86,7 +86,7 @@ export const TABLE_DEFINITIONS: {
   },
   pens: {
     primaryKey: 'id',
-    orderBy: ['openedOn', 'id'],
+    orderBy: 'openedOn, id',
     columns: {
       id: 'text',
       label: 'text',
@@ -101,7 +101,7 @@ export const TABLE_DEFINITIONS: {
   },
   checkIns: {
     primaryKey: 'localDate',
-    orderBy: ['localDate'],
+    orderBy: 'localDate',
     columns: {
       id: 'text',
       localDate: 'text',
@@ -112,7 +112,7 @@ export const TABLE_DEFINITIONS: {
   },
   weights: {
     primaryKey: 'id',
-    orderBy: ['measuredAt', 'id'],
+    orderBy: 'measuredAt, id',
     columns: {
       id: 'text',
       measuredAt: 'integer',
@@ -126,12 +126,12 @@ export const TABLE_DEFINITIONS: {
   },
   deletedHealthSamples: {
     primaryKey: 'healthUuid',
-    orderBy: ['measuredAt', 'healthUuid'],
+    orderBy: 'measuredAt, healthUuid',
     columns: { healthUuid: 'text', measuredAt: 'integer' },
   },
   stepDays: {
     primaryKey: 'localDate',
-    orderBy: ['localDate'],
+    orderBy: 'localDate',
     columns: { localDate: 'text', steps: 'integer' },
   },
 };
