@@ -1,20 +1,12 @@
 import * as v from 'valibot';
 
 import { doseTextSchema } from '@/domain/dose/dose-rules';
+import { getStoredEntryTime } from '@/domain/logbook/entries';
 import type { Shot } from '@/domain/logbook/logbook';
 import { medNameSchema, noteSchema } from '@/domain/logbook/text-rules';
 import type { Clock } from '@/domain/ports/device';
 import { SITE_IDS } from '@/domain/sites/sites';
-import type { EntryTime } from '@/domain/time/entry-time';
 import { createEntryTimeSchema } from '@/domain/time/time-rules';
-
-export function getShotTime({
-  takenAt,
-  utcOffsetMinutes,
-  localDate,
-}: Shot): EntryTime {
-  return { instant: takenAt, utcOffsetMinutes, localDate };
-}
 
 export function createShotFormSchema(
   clock: Clock,
@@ -24,7 +16,10 @@ export function createShotFormSchema(
   return v.object({
     medName: medNameSchema,
     doseMcg: doseTextSchema,
-    time: createEntryTimeSchema(clock, editedShot && getShotTime(editedShot)),
+    time: createEntryTimeSchema(
+      clock,
+      editedShot && getStoredEntryTime(editedShot),
+    ),
     siteId: v.pipe(
       v.nullable(v.picklist(SITE_IDS)),
       v.check(

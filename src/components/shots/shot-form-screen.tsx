@@ -8,12 +8,13 @@ import { MedicineField } from '@/components/shared/forms/medicine-field';
 import { NoteField } from '@/components/shared/forms/note-field';
 import { useActions } from '@/components/shared/use-actions';
 import { useRowId } from '@/components/shared/use-row-id';
+import { getStoredEntryTime } from '@/domain/logbook/entries';
 import type { Shot } from '@/domain/logbook/logbook';
 import { deleteEntry } from '@/state/actions/entry-actions';
 import { FieldRow } from '@/ui/field-row';
 
 import { PenChoice, usePenChoice } from './pen-choice';
-import { getShotTime, type ShotFormOutput } from './shot-form-schema';
+import type { ShotFormOutput } from './shot-form-schema';
 import { useSaveShot } from './use-save-shot';
 import { useShotForm } from './use-shot-form';
 
@@ -56,7 +57,7 @@ export function ShotFormScreen({ shot }: Readonly<{ shot?: Shot }>) {
         <EntryTimeField
           control={control}
           name="time"
-          original={shot && getShotTime(shot)}
+          original={shot && getStoredEntryTime(shot)}
         />
       </FieldRow>
       <SitePicker control={control} name="siteId" />

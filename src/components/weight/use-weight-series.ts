@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { WeightSeries } from '@/domain/chart/weight-chart';
 import { FREE_WINDOW_DAYS } from '@/domain/pro/free-window';
 import { sliceByDateRange } from '@/domain/shared/sorted-list';
-import { addLocalDays } from '@/domain/time/local-date';
+import { getTrailingRange } from '@/domain/time/local-date';
 import { useSetting, useTable, useToday } from '@/state/views/logbook-views';
 import { useIsPro, useVisibleEntries } from '@/state/views/pro-views';
 
@@ -29,7 +29,7 @@ export function useWeightSeries(dayCount: number): WeightSeries {
     const range = {
       from: isAllTime
         ? (entries[0]?.localDate ?? today)
-        : addLocalDays(today, 1 - dayCount),
+        : getTrailingRange(today, dayCount).from,
       to: latestDate > today ? latestDate : today,
     };
     return {

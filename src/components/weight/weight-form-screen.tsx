@@ -9,6 +9,7 @@ import { WeightField } from '@/components/shared/forms/weight-field';
 import { useActions } from '@/components/shared/use-actions';
 import { useRowId } from '@/components/shared/use-row-id';
 import { useServices } from '@/components/shared/use-services';
+import { getStoredEntryTime } from '@/domain/logbook/entries';
 import type { WeightEntry } from '@/domain/logbook/logbook';
 import { noteSchema } from '@/domain/logbook/text-rules';
 import { createEntryTimeSchema } from '@/domain/time/time-rules';
@@ -24,11 +25,7 @@ export function WeightFormScreen({ entry }: Readonly<{ entry?: WeightEntry }>) {
   const { saveWithUndo } = useActions();
   const id = useRowId(entry);
   const unit = useSetting('weightUnit');
-  const originalTime = entry && {
-    instant: entry.measuredAt,
-    utcOffsetMinutes: entry.utcOffsetMinutes,
-    localDate: entry.localDate,
-  };
+  const originalTime = entry && getStoredEntryTime(entry);
   const form = useForm({
     resolver: valibotResolver(
       v.object({

@@ -1,7 +1,8 @@
 import type { Regimen, WeightEntry } from '@/domain/logbook/logbook';
 import { findLowerBound } from '@/domain/shared/sorted-list';
 import type { DateFormatter } from '@/domain/time/date-formatter';
-import { MINUTE_MS, type DateRange } from '@/domain/time/local-date';
+import { toWallClockMs } from '@/domain/time/entry-time';
+import type { DateRange } from '@/domain/time/local-date';
 import type { WeightUnit } from '@/domain/weight/weight-units';
 
 import { buildDoseMarkers } from './dose-markers';
@@ -70,7 +71,7 @@ export function buildWeightChart(
     formatter,
   );
   const toX = (entry: WeightEntry) =>
-    timeAxis.toX(entry.measuredAt + entry.utcOffsetMinutes * MINUTE_MS);
+    timeAxis.toX(toWallClockMs(entry.measuredAt, entry.utcOffsetMinutes));
   const plottedWeights = downsampleWeights(weights, toX);
 
   const markers = buildDoseMarkers(regimens, range, timeAxis);

@@ -12,7 +12,8 @@ import {
 import type { Logbook } from '@/domain/logbook/logbook';
 import type { TextFile } from '@/domain/ports/file-gateway';
 import { getSiteLabel } from '@/domain/sites/sites';
-import { MINUTE_MS, type LocalDate } from '@/domain/time/local-date';
+import { toWallClockMs } from '@/domain/time/entry-time';
+import type { LocalDate } from '@/domain/time/local-date';
 import { toDisplayValue } from '@/domain/weight/weight-units';
 
 import { FORMULA_PATTERN } from './cell-text';
@@ -38,7 +39,7 @@ export function createCsvFile(logbook: Logbook, today: LocalDate): TextFile {
       };
     const timeCells = {
       Time: new Date(
-        getEntryInstant(entry) + entry.utcOffsetMinutes * MINUTE_MS,
+        toWallClockMs(getEntryInstant(entry), entry.utcOffsetMinutes),
       )
         .toISOString()
         .slice(11, 19),

@@ -2,7 +2,7 @@ import { formatEffects, MOOD_LABELS } from '@/domain/check-in/side-effects';
 import { formatDosage } from '@/domain/dose/dose-format';
 import { formatCount } from '@/domain/shared/text';
 import { getSiteLabel } from '@/domain/sites/sites';
-import { toRecordedDateTime } from '@/domain/time/entry-time';
+import { toRecordedDateTime, type EntryTime } from '@/domain/time/entry-time';
 import type { DateRange, Instant } from '@/domain/time/local-date';
 import { splitDateTime, type LocalTime } from '@/domain/time/wall-clock';
 import { formatWeight, type WeightUnit } from '@/domain/weight/weight-units';
@@ -25,6 +25,11 @@ export function isCheckIn(entry: Entry): entry is CheckIn {
 
 export function getEntryInstant(entry: Shot | WeightEntry): Instant {
   return isShot(entry) ? entry.takenAt : entry.measuredAt;
+}
+
+export function getStoredEntryTime(entry: Shot | WeightEntry): EntryTime {
+  const { utcOffsetMinutes, localDate } = entry;
+  return { instant: getEntryInstant(entry), utcOffsetMinutes, localDate };
 }
 
 /** The time of day in the zone where `entry` was recorded. */

@@ -1,5 +1,5 @@
 import { sliceByDateRange } from '@/domain/shared/sorted-list';
-import { addLocalDays, type LocalDate } from '@/domain/time/local-date';
+import { getTrailingRange, type LocalDate } from '@/domain/time/local-date';
 
 export const FREE_WINDOW_DAYS = 30;
 
@@ -12,7 +12,7 @@ export function sliceFreeWindow<Row extends Readonly<{ localDate: LocalDate }>>(
   today: LocalDate,
 ): Row[] {
   return sliceByDateRange(rows, {
-    from: addLocalDays(today, 1 - FREE_WINDOW_DAYS),
+    from: getTrailingRange(today, FREE_WINDOW_DAYS).from,
     to: MAX_DATE,
   });
 }

@@ -34,12 +34,20 @@ export function getEntryTime(instant: Instant): EntryTime {
   return { instant, ...getEntryZone(instant) };
 }
 
+/** `instant` shifted so that reading it as UTC gives the wall clock at `utcOffsetMinutes`. */
+export function toWallClockMs(
+  instant: Instant,
+  utcOffsetMinutes: number,
+): number {
+  return instant + utcOffsetMinutes * MINUTE_MS;
+}
+
 /** The wall-clock reading at `instant` in the zone where the entry was recorded. */
 export function toRecordedDateTime(
   instant: Instant,
   utcOffsetMinutes: number,
 ): LocalDateTime {
-  return new Date(instant + utcOffsetMinutes * MINUTE_MS)
+  return new Date(toWallClockMs(instant, utcOffsetMinutes))
     .toISOString()
     .slice(0, 16);
 }

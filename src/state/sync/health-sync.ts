@@ -1,5 +1,6 @@
 import {
   addLocalDays,
+  getTrailingRange,
   toLocalDate,
   type DateRange,
   type LocalDate,
@@ -24,10 +25,9 @@ function getStepRange(
   lastCachedDate: LocalDate | undefined,
   today: LocalDate,
 ): DateRange {
-  const from = lastCachedDate
-    ? addLocalDays(lastCachedDate, -STEP_REFRESH_DAYS)
-    : addLocalDays(today, 1 - INITIAL_STEP_DAYS);
-  return { from, to: today };
+  return lastCachedDate
+    ? { from: addLocalDays(lastCachedDate, -STEP_REFRESH_DAYS), to: today }
+    : getTrailingRange(today, INITIAL_STEP_DAYS);
 }
 
 export function createHealthSync({
